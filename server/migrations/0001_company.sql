@@ -1,0 +1,60 @@
+-- The company as HR sets it up. The `private` schema is the server's alone.
+create schema private;
+
+create table employees (
+  id uuid primary key default gen_random_uuid(),
+  name text not null,
+  email text not null unique,
+  timezone text not null,
+  manager_id uuid references employees,
+  is_manager boolean not null default false,
+  active boolean not null default true,
+  language text not null default 'en' check (language in ('en', 'ar', 'ckb')),
+  auth_subject text unique,
+  created_at timestamptz not null default now()
+);
+create index on employees (manager_id);
+
+create table sites (
+  id uuid primary key default gen_random_uuid(),
+  name text not null,
+  lat double precision not null,
+  lng double precision not null,
+  radius_m integer not null
+);
+
+create table employee_sites (
+  employee_id uuid not null references employees on delete cascade,
+  site_id uuid not null references sites on delete cascade,
+  primary key (employee_id, site_id)
+);
+
+create table shift_assignments (
+  id uuid primary key default gen_random_uuid(),
+  employee_id uuid not null references employees on delete cascade,
+  site_id uuid not null references sites,
+  date date not null,
+  start_time time(0) not null,
+  end_time time(0) not null
+);
+create index on shift_assignments (employee_id, date);
+
+create table holidays (
+  date date primary key,
+  name jsonb not null
+);
+
+create table leave_types (
+  id uuid primary key default gen_random_uuid(),
+  name jsonb not null,
+  allow_half_day boolean not null default false
+);
+
+create table leave_balances (
+  employee_id uuid not null references employees on delete cascade,
+  leave_type_id uuid not null references leave_types,
+  year integer not null,
+  entitled_days numeric(5, 2) not null,
+  used_days numeric(5, 2) not null default 0,
+  primary key (employee_id, leave_type_id, year)
+);
