@@ -35,6 +35,11 @@ export const requestForm = z.object({
   correction: correction.optional(),
   attachmentId: id.optional(),
 });
+export type RequestForm = z.infer<typeof requestForm>;
+
+export function takesPhoto(type: RequestType): boolean {
+  return type === 'expense';
+}
 
 export const generalRequest = decidable.extend({
   type: requestType,
@@ -62,6 +67,7 @@ export const getRequest = endpoint({
   response: generalRequest,
 });
 
+/** The same form again gives the same request; a changed one, `id_taken`. */
 export const createRequest = endpoint({
   method: 'POST',
   path: '/requests',
