@@ -1,7 +1,7 @@
 // The only importer of moment-timezone, which carries its own zone data:
 // Hermes cannot be trusted with zones through Intl.
 import moment from 'moment-timezone';
-import { toMs, type Instant } from './units';
+import { DAY, MINUTE, toMs, type Instant } from './units';
 
 /** YYYY-MM-DD. */
 export function dateInZone(instant: Instant, timezone: string): string {
@@ -14,15 +14,18 @@ export function timeInZone(instant: Instant, timezone: string): string {
 }
 
 /**
- * Epoch milliseconds of a wall time (HH:mm). A time that a clock change skips
- * moves forward; one that it repeats is the earlier.
+ * Epoch milliseconds of a wall time (HH:mm). As in PostgreSQL, a time that a
+ * clock change skips moves forward, and one that it repeats is the later.
  */
 export function instantInZone(
   date: string,
   time: string,
   timezone: string,
 ): number {
-  return moment.tz(`${date}T${time}`, zoneNamed(timezone).name).valueOf();
+  const wall = Date.parse(`${date}T${time}Z`);
+  const after = behindUtc(wall + DAY, timezone);
+  const hasChanged = behindUtc(wall + after, timezone) === after;
+  return wall + (hasChanged ? after : behindUtc(wall - DAY, timezone));
 }
 
 export function zoneNames(): string[] {
@@ -31,15 +34,13 @@ export function zoneNames(): string[] {
 
 function wallClock(instant: Instant, timezone: string): string {
   const ms = toMs(instant);
-  return new Date(
-    ms - zoneNamed(timezone).utcOffset(ms) * 60_000,
-  ).toISOString();
+  return new Date(ms - behindUtc(ms, timezone)).toISOString();
 }
 
-function zoneNamed(timezone: string): moment.MomentZone {
+function behindUtc(ms: number, timezone: string): number {
   const zone = moment.tz.zone(timezone);
   if (!zone) {
     throw new RangeError(`Unknown time zone: ${timezone}`);
   }
-  return zone;
+  return zone.utcOffset(ms) * MINUTE;
 }

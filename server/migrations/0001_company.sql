@@ -35,7 +35,14 @@ create table shift_assignments (
   site_id uuid not null references sites,
   date date not null,
   start_time time(0) not null,
-  end_time time(0) not null
+  end_time time(0) not null,
+  timezone text not null,
+  starts_at timestamptz not null generated always as (
+    (date + start_time) at time zone timezone
+  ) stored,
+  ends_at timestamptz not null generated always as (
+    (date + (end_time <= start_time)::integer + end_time) at time zone timezone
+  ) stored
 );
 create index on shift_assignments (employee_id, date);
 
@@ -58,3 +65,35 @@ create table leave_balances (
   used_days numeric(5, 2) not null default 0,
   primary key (employee_id, leave_type_id, year)
 );
+
+-- Text as people type and paste it: no direction marks, and single spaces.
+-- The zero-width non-joiner stays, since Kurdish and Persian names use it.
+create function private.tidy(typed text) returns text
+language sql immutable parallel safe
+return btrim(regexp_replace(
+  regexp_replace(typed, '[\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]', '', 'g'),
+  '[\s\u00a0\u202f]+', ' ', 'g'
+));
+
+create function private.latin_digits(typed text) returns text
+language sql immutable parallel safe
+return translate(typed, '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹٫', '01234567890123456789.');
+
+-- Also takes an address as a mail program copies it: "Name <a@b>" or "mailto:a@b".
+create function private.tidy_email(typed text) returns text
+language sql immutable parallel safe
+return btrim(regexp_replace(
+  lower(private.latin_digits(private.tidy(typed))),
+  '^[^<]*<|^mailto:|[\u200c\u200d]', '', 'g'
+), ' >,;');
+
+create function private.employee_by_email(typed text) returns uuid
+language plpgsql stable as $$
+declare
+  found_id uuid := (select id from public.employees where email = private.tidy_email(typed));
+begin
+  if found_id is null then
+    raise exception 'No employee has the e-mail address "%".', private.tidy(coalesce(typed, ''));
+  end if;
+  return found_id;
+end $$;
