@@ -50,7 +50,13 @@ const punchResult = z.object({
   faceStatus,
   /** Only the first two are stored; the others never became a punch. */
   code: z
-    .enum(['outside_site', 'location_imprecise', 'invalid_input', 'id_taken'])
+    .enum([
+      'outside_site',
+      'location_imprecise',
+      'invalid_input',
+      'id_taken',
+      'correction_in_future',
+    ])
     .optional(),
 });
 export type PunchResult = z.infer<typeof punchResult>;
