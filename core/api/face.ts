@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { endpoint } from './endpoint';
 import { id, nothing } from './fields';
 
-const MATCH_SCORE = 0.8;
+export const MATCH_SCORE = 0.8;
 
 export function isFaceMatch(score: number): boolean {
   return score >= MATCH_SCORE;
