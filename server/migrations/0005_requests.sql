@@ -27,7 +27,7 @@ create table leave_requests (
   -- Null once decided means that HR decided.
   decider_id uuid references employees,
   comment text,
-  created_at timestamptz not null,
+  created_at timestamptz(3) not null,
   decided_at timestamptz,
   check (start_date <= end_date)
 );
@@ -49,7 +49,7 @@ create table general_requests (
   status text not null default 'pending' check (status in ('pending', 'approved', 'rejected', 'cancelled')),
   decider_id uuid references employees,
   comment text,
-  created_at timestamptz not null,
+  created_at timestamptz(3) not null,
   decided_at timestamptz
 );
 create index on general_requests (employee_id, created_at, id);

@@ -1,0 +1,18 @@
+export interface Attachment {
+  id: string;
+  employeeId: string;
+  /** A request carries it. */
+  claimed: boolean;
+  createdAt: string;
+}
+
+export interface AttachmentStore {
+  /** Does nothing if the id is taken. */
+  add(attachment: Attachment, photo: Buffer): Promise<void>;
+  byId(id: string): Promise<Attachment | null>;
+  photo(id: string): Promise<Buffer | null>;
+  countSince(employeeId: string, since: string): Promise<number>;
+  /** False if the employee has no such attachment. */
+  claim(employeeId: string, id: string): Promise<boolean>;
+  deleteUnclaimed(before: string): Promise<void>;
+}
