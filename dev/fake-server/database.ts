@@ -1,0 +1,84 @@
+import { EventEmitter } from 'node:events';
+import type { Database, Stores } from '@lerem/server/database/database';
+import type { HrConsole } from '../company/hr-console';
+import { memoryAttachmentStore } from './attachment-store';
+import { memoryAttendanceStore } from './attendance-store';
+import { memoryAuthStore } from './auth-store';
+import { memoryCalendarStore } from './calendar-store';
+import { memoryEmployeeStore } from './employee-store';
+import { memoryFaceStore } from './face-store';
+import { memoryLeaveStore } from './leave-store';
+import { memoryLimitStore } from './limit-store';
+import { memoryLocationStore } from './location-store';
+import { createMemoryCompany, type Memory } from './memory';
+import { memoryConsole } from './memory-console';
+import { memoryNotificationStore } from './notification-store';
+import { memoryPasskeyStore } from './passkey-store';
+import { memoryPayslipStore } from './payslip-store';
+import { memoryRequestStore } from './request-store';
+import { memoryTeamStore } from './team-store';
+
+/** An empty company in memory, and the console that sets it up. */
+export function memoryDatabase(now: () => number): {
+  db: Database;
+  hr: HrConsole;
+} {
+  const channels = new EventEmitter();
+  const memory: Memory = {
+    company: createMemoryCompany(),
+    get stores() {
+      return stores;
+    },
+  };
+  const { closeAccount, ...auth } = memoryAuthStore(memory, channels);
+  const stores: Stores = {
+    auth,
+    limits: memoryLimitStore(),
+    passkeys: memoryPasskeyStore(),
+    employees: memoryEmployeeStore(memory),
+    notifications: memoryNotificationStore(channels),
+    faces: memoryFaceStore(memory),
+    attendance: memoryAttendanceStore(memory),
+    locations: memoryLocationStore(memory),
+    calendar: memoryCalendarStore(memory),
+    team: memoryTeamStore(memory),
+    leave: memoryLeaveStore(memory),
+    requests: memoryRequestStore(memory),
+    attachments: memoryAttachmentStore(),
+    payslips: memoryPayslipStore(memory),
+  };
+  const lastTurns = new Map<string, Promise<unknown>>();
+  const hr = memoryConsole(memory, now);
+
+  return {
+    db: {
+      ...stores,
+      forEmployee(employeeId, work) {
+        const before = Promise.allSettled([lastTurns.get(employeeId)]);
+        const turn = before.then(() => work(stores));
+        lastTurns.set(employeeId, turn);
+        return turn;
+      },
+      listen(channel, { onMessage, onListening }) {
+        channels.on(channel, onMessage);
+        onListening();
+        return async () => {
+          channels.off(channel, onMessage);
+        };
+      },
+      check: async () => {},
+    },
+    hr: {
+      ...hr,
+      // On PostgreSQL, a trigger closes the account.
+      async updateEmployee(id, change) {
+        const old = await stores.employees.byId(id);
+        await hr.updateEmployee(id, change);
+        const updated = await stores.employees.byId(id);
+        if (old?.active && !(updated?.active && updated.email === old.email)) {
+          closeAccount(old.email);
+        }
+      },
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { CompiledQuery } from 'kysely';
+import pg from 'pg';
+import { postgresAttachmentStore } from '../attachments/postgres-store';
+import { postgresAttendanceStore } from '../attendance/postgres-store';
+import { postgresLimitStore } from '../auth/postgres-limit-store';
+import { postgresAuthStore } from '../auth/postgres-store';
+import { postgresCalendarStore } from '../calendar/postgres-store';
+import { postgresEmployeeStore } from '../employees/postgres-store';
+import { postgresFaceStore } from '../face/postgres-store';
+import { postgresLeaveStore } from '../leave/postgres-store';
+import { postgresLocationStore } from '../locations/postgres-store';
+import { postgresNotificationStore } from '../notifications/postgres-store';
+import { postgresPasskeyStore } from '../passkeys/postgres-store';
+import { postgresPayslipStore } from '../payslips/postgres-store';
+import { postgresRequestStore } from '../requests/postgres-store';
+import { postgresTeamStore } from '../team/postgres-store';
+import type { Database, Stores } from './database';
+import { listen } from './listen';
+import { createSql, type Sql } from './sql';
+
+const COMMIT = CompiledQuery.raw('commit');
+const ROLLBACK = CompiledQuery.raw('rollback');
+const PING = CompiledQuery.raw('select');
+
+export function postgresStores(sql: Sql): Stores {
+  return {
+    auth: postgresAuthStore(sql),
+    limits: postgresLimitStore(sql),
+    passkeys: postgresPasskeyStore(sql),
+    employees: postgresEmployeeStore(sql),
+    notifications: postgresNotificationStore(sql),
+    faces: postgresFaceStore(sql),
+    attendance: postgresAttendanceStore(sql),
+    locations: postgresLocationStore(sql),
+    calendar: postgresCalendarStore(sql),
+    team: postgresTeamStore(sql),
+    leave: postgresLeaveStore(sql),
+    requests: postgresRequestStore(sql),
+    attachments: postgresAttachmentStore(sql),
+    payslips: postgresPayslipStore(sql),
+  };
+}
+
+/** Unlike Kysely's own transaction, this begins and locks in one round trip. */
+export function withEmployeeLock<T>(
+  sql: Sql,
+  employeeId: string,
+  work: (transaction: Sql) => Promise<T>,
+): Promise<T> {
+  const key = pg.escapeLiteral(employeeId);
+  const begin = CompiledQuery.raw(
+    `begin; select pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
+  );
+  return sql.connection().execute(async connection => {
+    try {
+      await connection.executeQuery(begin);
+      const result = await work(connection);
+      const end = await connection.executeQuery<{ command: string }>(COMMIT);
+      if (end.rows[0]?.command !== 'COMMIT') {
+        throw new Error('A failed statement rolled the transaction back.');
+      }
+      return result;
+    } catch (error) {
+      await connection.executeQuery(ROLLBACK);
+      throw error;
+    }
+  });
+}
+
+export function postgresDatabase(pool: pg.Pool): Database {
+  const sql = createSql(pool);
+  return {
+    ...postgresStores(sql),
+    forEmployee: (employeeId, work) =>
+      withEmployeeLock(sql, employeeId, transaction =>
+        work(postgresStores(transaction)),
+      ),
+    listen: (channel, subscriber) => listen(pool.options, channel, subscriber),
+    async check() {
+      await sql.executeQuery(PING);
+    },
+  };
+}

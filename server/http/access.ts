@@ -1,0 +1,26 @@
+import type { FastifyInstance } from 'fastify';
+import { authenticate } from '../auth/sessions';
+import type { Deps } from '../deps';
+import { ApiError } from './api-error';
+
+const BEARER = /^Bearer +(\S+)$/i;
+
+/** Holds every endpoint to its declared access, before any body is read. */
+export function guardAccess(app: FastifyInstance, deps: Deps): void {
+  app.decorateRequest('employee', null);
+  app.addHook('onRequest', async request => {
+    const access = request.routeOptions.config.endpoint?.access ?? 'public';
+    if (access === 'public') {
+      return;
+    }
+    const token = request.headers.authorization?.match(BEARER)?.[1];
+    if (!token) {
+      throw new ApiError('unauthorized', 'Send a bearer token.');
+    }
+    const { employee } = await app.gates.calls(() => authenticate(deps, token));
+    request.employee = employee;
+    if (access === 'manager' && !employee.isManager) {
+      throw new ApiError('forbidden', 'Only managers can do this.');
+    }
+  });
+}

@@ -1,0 +1,77 @@
+import type { Sql } from '../database/sql';
+import type { NotificationStore, StoredNotification } from './store';
+
+export function postgresNotificationStore(sql: Sql): NotificationStore {
+  const notifications = () =>
+    sql
+      .selectFrom('private.notifications')
+      .select([
+        'id',
+        'employee_id as employeeId',
+        'ref_id as refId',
+        'news',
+        'read_at as readAt',
+        'created_at as createdAt',
+      ])
+      .$castTo<StoredNotification>();
+
+  return {
+    async add({ employeeId, refId, news, createdAt }) {
+      await sql
+        .insertInto('private.notifications')
+        .values({
+          employee_id: employeeId,
+          ref_id: refId,
+          news: JSON.stringify(news),
+          created_at: createdAt,
+        })
+        .execute();
+    },
+
+    byId: async id =>
+      (await notifications().where('id', '=', id).executeTakeFirst()) ?? null,
+
+    page(employeeId, { cursor, limit }) {
+      const own = notifications().where('employee_id', '=', employeeId);
+      const rest = cursor
+        ? own.where(
+            'position',
+            '<',
+            own.clearSelect().select('position').where('id', '=', cursor),
+          )
+        : own;
+      return rest.orderBy('position', 'desc').limit(limit).execute();
+    },
+
+    async unreadCount(employeeId) {
+      const { count } = await sql
+        .selectFrom('private.notifications')
+        .select(sql.fn.countAll<number>().as('count'))
+        .where('employee_id', '=', employeeId)
+        .where('read_at', 'is', null)
+        .executeTakeFirstOrThrow();
+      return count;
+    },
+
+    async markRead(employeeId, id, readAt) {
+      const { numUpdatedRows } = await sql
+        .updateTable('private.notifications')
+        .set(({ fn, val }) => ({
+          read_at: fn.coalesce('read_at', val(readAt)),
+        }))
+        .where('employee_id', '=', employeeId)
+        .where('id', '=', id)
+        .executeTakeFirst();
+      return numUpdatedRows > 0;
+    },
+
+    async markAllRead(employeeId, readAt) {
+      await sql
+        .updateTable('private.notifications')
+        .set({ read_at: readAt })
+        .where('employee_id', '=', employeeId)
+        .where('read_at', 'is', null)
+        .execute();
+    },
+  };
+}

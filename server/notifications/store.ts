@@ -1,0 +1,30 @@
+import type { News } from '@lerem/core/api/notifications';
+
+/** Carries `<employee id> <notification id>` for each new notification. */
+export const NOTIFICATION_CHANNEL = 'notifications';
+
+export interface NewNotification {
+  employeeId: string;
+  refId: string;
+  news: News;
+  createdAt: string;
+}
+
+export interface StoredNotification extends NewNotification {
+  id: string;
+  readAt: string | null;
+}
+
+export interface NotificationStore {
+  add(notification: NewNotification): Promise<void>;
+  byId(id: string): Promise<StoredNotification | null>;
+  /** Newest first, from after the notification whose id is `cursor`. */
+  page(
+    employeeId: string,
+    page: { cursor?: string; limit: number },
+  ): Promise<StoredNotification[]>;
+  unreadCount(employeeId: string): Promise<number>;
+  /** False when the employee has no such notification. */
+  markRead(employeeId: string, id: string, readAt: string): Promise<boolean>;
+  markAllRead(employeeId: string, readAt: string): Promise<void>;
+}
