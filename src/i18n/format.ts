@@ -35,6 +35,8 @@ export function createFormat(language: Language, timezone: string) {
     joinInOrder([start, end], rightToLeft ? ' – ' : '–', rightToLeft);
   const list = (parts: readonly string[]) =>
     joinInOrder(parts, `${t('format.comma')} `, rightToLeft);
+  const dateTime = (instant: Instant, zone = timezone) =>
+    list([dayMonth(dateOf(instant, zone)), time(instant, zone)]);
   const duration = (minutes: number) =>
     t('format.duration', {
       hours: String(Math.floor(minutes / 60)),
@@ -66,8 +68,11 @@ export function createFormat(language: Language, timezone: string) {
       t('format.withWeekday', { weekday: weekday(date), date: dayMonth(date) }),
 
     /** 7 Jan, 13:05 */
-    dateTime: (instant: Instant, zone = timezone) =>
-      list([dayMonth(dateOf(instant, zone)), time(instant, zone)]),
+    dateTime,
+
+    /** The time alone if it was today, and with its date if not. */
+    recentTime: (instant: Instant, now: number) =>
+      dateOf(instant) === dateOf(now) ? time(instant) : dateTime(instant),
 
     /** January 2027, from `YYYY-MM`. */
     month: (month: string) =>

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { TIGHT_TEXT_SCALE } from '../../themes/metrics';
+import { Text } from '../text/Text';
+
+/** How many things wait. With none, it draws nothing. */
+export function CountBadge({ count }: { count: number }) {
+  const { colors } = useTheme();
+  if (count === 0) {
+    return null;
+  }
+  return (
+    <View style={[styles.badge, { backgroundColor: colors.notification }]}>
+      <Text
+        variant="caption"
+        weight="bold"
+        tone="onFill"
+        centered
+        numberOfLines={1}
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+      >
+        {count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { minWidth: 19, paddingHorizontal: 5, borderRadius: 12 },
+});

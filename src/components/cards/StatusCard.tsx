@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import { CARD_PADDING } from '../../themes/metrics';
+import type { Tone } from '../../themes/themes';
+import { Card, type CardProps } from './Card';
+
+const BAR_WIDTH = 5;
+
+/** A card with a bar on its leading edge. Its content says the status in words too. */
+export function StatusCard({
+  tone,
+  style,
+  children,
+  ...props
+}: CardProps & { tone: Tone }) {
+  const { colors } = useTheme();
+  const backgroundColor = tone === 'good' ? colors.primary : colors[tone];
+  return (
+    <Card {...props} style={[styles.card, style]}>
+      <View style={[styles.bar, { backgroundColor }]} />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', paddingStart: CARD_PADDING + BAR_WIDTH },
+  bar: { position: 'absolute', top: 0, bottom: 0, start: 0, width: BAR_WIDTH },
+});

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { useDevice } from '../../hooks/useRuntime';
+import type { Remote } from '../../types/remote';
+import { Text } from '../text/Text';
+
+/** Says how old the data on show is, and why it is no newer. */
+export function LastUpdated({ remote }: { remote: Remote<unknown> }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { clock } = useDevice();
+  const { updatedAt, offline, failure } = remote;
+  return (
+    <View>
+      {offline || failure ? (
+        <Text variant="caption" weight="medium" tone="waiting" centered>
+          {t(offline ? 'common.offline' : 'common.refreshFailed')}
+        </Text>
+      ) : null}
+      {updatedAt ? (
+        <Text variant="caption" tone="muted" centered>
+          {t('common.lastUpdated', {
+            time: format.recentTime(updatedAt, clock.now()),
+          })}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import { memo, useState, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useRightToLeft } from '../../hooks/useRightToLeft';
+import { useTheme } from '../../hooks/useTheme';
+import { hasArabicScript } from '../../i18n/bidi';
+import { CONTROL_HEIGHT } from '../../themes/metrics';
+import { typeStyle } from '../../themes/typography';
+import { Icon, type Glyph } from '../icons/Icon';
+import { Field, type FieldProps } from './Field';
+import { fieldBox } from './field-box';
+
+interface Props extends FieldProps, Omit<TextInputProps, 'style'> {
+  icon?: Glyph;
+  ref?: Ref<TextInput>;
+}
+
+export const Input = memo(function Input({
+  label,
+  error,
+  hint,
+  icon,
+  onFocus,
+  onBlur,
+  ...props
+}: Props) {
+  const { colors, dark } = useTheme();
+  const rightToLeft = useRightToLeft();
+  const [focused, setFocused] = useState(false);
+  const { lineHeight, ...font } = typeStyle(
+    'body',
+    rightToLeft || hasArabicScript(props.value ?? '') ? 'arabic' : 'latin',
+  );
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <View style={fieldBox(colors, { error, focused })}>
+        {icon && !props.multiline && (
+          <Icon icon={icon} tone="muted" size={18} />
+        )}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.primary}
+          keyboardAppearance={dark ? 'dark' : 'light'}
+          {...props}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            font,
+            { color: colors.text },
+            rightToLeft && styles.rightToLeft,
+            props.multiline && [styles.multiline, { lineHeight }],
+          ]}
+        />
+      </View>
+    </Field>
+  );
+});
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: CONTROL_HEIGHT - 2,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  // Unlike Text, a TextInput does not follow the layout's direction.
+  rightToLeft: { textAlign: 'right' },
+  multiline: { minHeight: 104, paddingVertical: 12, textAlignVertical: 'top' },
+});

@@ -1,0 +1,5 @@
+import { useLocale } from '@react-navigation/native';
+
+export function useRightToLeft(): boolean {
+  return useLocale().direction === 'rtl';
+}
