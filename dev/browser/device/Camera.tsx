@@ -1,0 +1,88 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useSyncExternalStore,
+} from 'react';
+import type { CameraProps } from '../../../src/types/device';
+import { portraitUrl } from '../portrait-url';
+import type { Scene } from '../surroundings';
+import { surroundings } from '../this-phone';
+import emptyRoom from './empty-room.svg';
+import { photoFolder } from './files';
+import { takeShot } from './shot';
+
+export function Camera({ ref, facing, onReady, onError }: CameraProps) {
+  const { camera: scene } = useSyncExternalStore(
+    surroundings.subscribe,
+    surroundings.get,
+  );
+  const still = useRef<HTMLImageElement>(null);
+  const video = useRef<HTMLVideoElement>(null);
+  const fail = useEffectEvent(onError);
+
+  useImperativeHandle(ref, () => ({
+    async capture(name, limits) {
+      await still.current?.decode();
+      const view = still.current ?? video.current;
+      if (!view) {
+        throw new Error('The camera is not running');
+      }
+      const handHeld = typeof scene === 'object' && 'portrait' in scene;
+      await photoFolder.write(name, await takeShot(view, limits, handHeld));
+    },
+  }));
+
+  useEffect(() => {
+    if (scene === 'broken') {
+      fail(new Error('The camera is in use by another app'));
+    }
+    if (scene !== 'webcam') {
+      return;
+    }
+    const preview = video.current!;
+    const opening = navigator.mediaDevices
+      .getUserMedia({
+        video: { facingMode: facing === 'front' ? 'user' : 'environment' },
+      })
+      .then(
+        stream => (preview.srcObject = stream),
+        (error: Error) => fail(error),
+      );
+    return () => {
+      void opening.then(stream =>
+        stream?.getTracks().forEach(track => track.stop()),
+      );
+    };
+  }, [scene, facing]);
+
+  if (scene === 'broken') {
+    return null;
+  }
+  return scene === 'webcam' ? (
+    <video
+      ref={video}
+      className={`camera ${facing}`}
+      autoPlay
+      muted
+      playsInline
+      onPlaying={onReady}
+    />
+  ) : (
+    <img
+      ref={still}
+      className="camera"
+      alt=""
+      src={pictureOf(scene)}
+      onLoad={onReady}
+    />
+  );
+}
+
+function pictureOf(scene: Exclude<Scene, 'webcam' | 'broken'>): string {
+  if (scene === 'no_face') {
+    return emptyRoom;
+  }
+  return 'portrait' in scene ? portraitUrl(scene.portrait) : scene.picture;
+}

@@ -1,0 +1,98 @@
+import { distanceM, type Coordinates } from '@lerem/core/geo/distance';
+import type { Site } from '@lerem/core/geo/geofence';
+import type { MapPin } from '../../../src/types/device';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+const MARGIN_PX = 28;
+const LEAST_SPAN_M = 200;
+export const LABEL_HEIGHT_PX = 24;
+
+/** Lays sites and pins out in pixels, so that all of them fit. */
+export function plot(sites: Site[], pins: MapPin[], size: Size) {
+  const origin = sites[0] ?? pins[0] ?? { lat: 0, lng: 0 };
+  const circles = [...sites, ...pins.map(pin => ({ ...pin, radiusM: 0 }))].map(
+    circle => ({ ...metresFrom(origin, circle), radius: circle.radiusM }),
+  );
+  const extent = (axis: keyof Point) => {
+    const least = Math.min(0, ...circles.map(c => c[axis] - c.radius));
+    const most = Math.max(0, ...circles.map(c => c[axis] + c.radius));
+    return {
+      middle: (least + most) / 2,
+      span: Math.max(most - least, LEAST_SPAN_M),
+    };
+  };
+  const across = extent('x');
+  const down = extent('y');
+  const scale = Math.max(
+    0,
+    Math.min(
+      (size.width - 2 * MARGIN_PX) / across.span,
+      (size.height - 2 * MARGIN_PX) / down.span,
+    ),
+  );
+  const toPixels = (place: Coordinates): Point => {
+    const { x, y } = metresFrom(origin, place);
+    return {
+      x: size.width / 2 + (x - across.middle) * scale,
+      y: size.height / 2 + (y - down.middle) * scale,
+    };
+  };
+
+  const taken: Box[] = [];
+  return {
+    sites: sites.map(site => ({
+      site,
+      ...toPixels(site),
+      radius: site.radiusM * scale,
+    })),
+    pins: pins.map(pin => {
+      const point = toPixels(pin);
+      const label = placeLabel(point, pin.label, taken, size);
+      taken.push(label);
+      return { pin, ...point, label };
+    }),
+  };
+}
+
+function metresFrom(origin: Coordinates, { lat, lng }: Coordinates): Point {
+  return {
+    x: Math.sign(lng - origin.lng) * distanceM(origin, { ...origin, lng }),
+    y: Math.sign(origin.lat - lat) * distanceM(origin, { ...origin, lat }),
+  };
+}
+
+/** A label, by its centre. */
+type Box = Point & { width: number };
+
+/** Above its pin, or in the nearest row where it covers no other label. */
+function placeLabel(pin: Point, text: string, taken: Box[], size: Size): Box {
+  const width = Math.min(text.length * 6.2 + 18, size.width);
+  const x = Math.min(
+    Math.max(pin.x, width / 2 + 4),
+    size.width - width / 2 - 4,
+  );
+  const row = LABEL_HEIGHT_PX + 2;
+  const boxes = [-1, 1, -2, 2, -3, 3, -4, 4, -5, 5].map(rows => ({
+    x,
+    y: pin.y + rows * row,
+    width,
+  }));
+  const isFree = (box: Box) =>
+    box.y > row / 2 &&
+    box.y < size.height - row / 2 &&
+    taken.every(
+      other =>
+        Math.abs(other.y - box.y) >= LABEL_HEIGHT_PX ||
+        Math.abs(other.x - box.x) >= (other.width + box.width) / 2,
+    );
+  return boxes.find(isFree) ?? boxes[0]!;
+}

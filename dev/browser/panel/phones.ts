@@ -1,0 +1,41 @@
+import { near } from '../../company/places';
+import { storedValue, type StoredValue } from '../stored-value';
+import { NEW_PHONE, phoneKey, type Surroundings } from '../surroundings';
+import type { DemoLogin } from './demo-state';
+
+export type PhoneControl = StoredValue<Surroundings>;
+
+/** Each person has a phone of their own, which starts on site and facing them. */
+export function phoneOf({ id, portrait, sites: [site] }: DemoLogin) {
+  const phone: PhoneControl = storedValue(phoneKey(id, 'surroundings'), {
+    ...NEW_PHONE,
+    position: site ? near(site) : 'no_fix',
+    camera: { portrait },
+  });
+  phone.update({ foreground: true });
+  return phone;
+}
+
+/** Each start of the fake server brings new people; their old phones would fill the browser's storage. */
+export function discardPhonesOfOthers(people: DemoLogin[]) {
+  Object.keys(localStorage)
+    .filter(key => key.startsWith('phone/'))
+    .filter(key => !people.some(({ id }) => key.startsWith(phoneKey(id, ''))))
+    .forEach(key => localStorage.removeItem(key));
+}
+
+const FIELDS = {
+  email: 'input[autocomplete=email]',
+  code: 'input[autocomplete=one-time-code]',
+};
+
+/** Types into the phone's sign-in form, as a phone's autofill would. */
+export function autofill(field: keyof typeof FIELDS, text: string) {
+  const screen = document.querySelector('iframe')?.contentDocument;
+  const input = screen?.querySelector<HTMLInputElement>(FIELDS[field]);
+  if (screen && input) {
+    input.focus();
+    input.select();
+    screen.execCommand('insertText', false, text);
+  }
+}

@@ -1,0 +1,19 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, minimum-scale=1, viewport-fit=cover"
+    />
+    <title>Lerem</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./phone.css" />
+  </head>
+  <body>
+    <div id="app"></div>
+    <div id="system" dir="ltr"></div>
+    <div id="splash"></div>
+    <script type="module" src="./phone.tsx"></script>
+  </body>
+</html>

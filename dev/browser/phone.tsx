@@ -1,0 +1,25 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import { browserDevice } from './device/browser-device';
+import { installRadio } from './device/network';
+import { deliverScheduledNotices } from './device/notifier';
+import { loadFonts } from './system/fonts';
+import { Layout } from './system/Layout';
+import { SystemLayer } from './system/SystemLayer';
+import { scaleText } from './system/text-scale';
+import { surroundings } from './this-phone';
+
+const direction = browserDevice.locale.isRightToLeft() ? 'rtl' : 'ltr';
+
+document.dir = direction;
+scaleText(surroundings.get().textScale);
+installRadio();
+deliverScheduledNotices();
+await loadFonts();
+
+createRoot(document.getElementById('system')!).render(<SystemLayer />);
+createRoot(document.getElementById('app')!).render(
+  <Layout direction={direction}>
+    <App device={browserDevice} />
+  </Layout>,
+);

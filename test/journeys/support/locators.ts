@@ -1,0 +1,44 @@
+import type { Locator, Page } from 'playwright-core';
+
+export type Words = string | RegExp;
+
+const DIRECTION_MARKS = '[\\u200e\\u200f\\u2066-\\u2069]*';
+const CONTROL_ROLES = [
+  'button',
+  'tab',
+  'link',
+  'radio',
+  'switch',
+  'checkbox',
+] as const;
+
+/** Matches the words whatever direction marks stand among them. */
+function pattern(words: Words, whole: boolean): RegExp {
+  if (words instanceof RegExp) {
+    return words;
+  }
+  const letters = Array.from(
+    words.replace(new RegExp(DIRECTION_MARKS, 'g'), ''),
+    letter => letter.replace(/[.*+?^${}()|[\]\\]/, '\\$&').replace(/\s/, '\\s'),
+  );
+  return new RegExp(
+    (whole ? ['^', ...letters, '$'] : letters).join(DIRECTION_MARKS),
+  );
+}
+
+/** Finds what is on the screen, leaving out the screens and tabs behind it. */
+export function locators(page: Page) {
+  const shown = (locator: Locator) => locator.filter({ visible: true });
+  const control = (name: Words, whole = false) =>
+    shown(
+      CONTROL_ROLES.map(role =>
+        page.getByRole(role, { name: pattern(name, whole) }),
+      ).reduce((any, next) => any.or(next)),
+    );
+  return {
+    control,
+    text: (words: Words) => shown(page.getByText(pattern(words, false))),
+    field: (label: Words) =>
+      shown(page.getByRole('textbox', { name: pattern(label, false) })),
+  };
+}
