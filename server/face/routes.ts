@@ -1,0 +1,24 @@
+import { enrollFace, verifyFace } from '@lerem/core/api/face';
+import type { FastifyInstance } from 'fastify';
+import type { Deps } from '../deps';
+import { route } from '../http/route';
+import { enroll } from './enroll';
+import { verify } from './verify';
+
+export function faceRoutes(app: FastifyInstance, deps: Deps): void {
+  route(app, enrollFace, async ({ employee, photo }) => {
+    await enroll(deps, employee.id, photo);
+    // The photo is now the reference, which matches itself in full.
+    return { score: 1 };
+  });
+
+  route(app, verifyFace, async ({ employee, photoForm, photo }) => {
+    const { score, clearFace } = await verify(
+      deps,
+      employee.id,
+      photoForm.punchId,
+      photo,
+    );
+    return clearFace ? { score } : { score, code: 'no_clear_face' as const };
+  });
+}
