@@ -1,8 +1,21 @@
 import type { Correction } from '../api/corrections';
+import type { RequestStatus } from '../api/decisions';
 import type { Punch } from './model';
 import { queuedPunch } from './sent';
 
 export type Proposal = NonNullable<Punch['proposal']>;
+
+export function proposalStatus(status: RequestStatus): Proposal['status'] {
+  return status === 'rejected' || status === 'cancelled' ? 'declined' : status;
+}
+
+/** Whether a correction stands against a punch's face verdict. */
+export function disputes({ add, setAside }: Correction, punch: Punch): boolean {
+  return (
+    punch.faceStatus === 'rejected' &&
+    (setAside.includes(punch.id) || add.some(({ kind }) => kind === punch.kind))
+  );
+}
 
 /** The punches that a correction adds. Their ids serve only for a preview. */
 export function proposedPunches(
@@ -46,12 +59,21 @@ export function asApproved(
   requestId: string,
   { setAside }: Correction,
 ): Punch[] {
-  return punches.map(punch => {
-    if (punch.proposal?.requestId === requestId) {
-      return { ...punch, proposal: { ...punch.proposal, status: 'approved' } };
-    }
-    return setAside.includes(punch.id) ? { ...punch, withdrawn: true } : punch;
-  });
+  return withProposalStatus(punches, requestId, 'approved').map(punch =>
+    setAside.includes(punch.id) ? { ...punch, withdrawn: true } : punch,
+  );
+}
+
+export function withProposalStatus(
+  punches: readonly Punch[],
+  requestId: string,
+  status: Proposal['status'],
+): Punch[] {
+  return punches.map(punch =>
+    punch.proposal?.requestId === requestId
+      ? { ...punch, proposal: { ...punch.proposal, status } }
+      : punch,
+  );
 }
 
 /** The punches as they would be had a stored correction never been made. */

@@ -1,0 +1,136 @@
+import { DAY, HOUR, toMs } from '../time/units';
+import { deriveDays } from './days';
+import type { Day, Punch } from './model';
+import { isUnapproved } from './standing';
+import {
+  privateStretches,
+  stateChanges,
+  type StateChange,
+  type Stretch,
+} from './timeline';
+
+// A change to some punches is worked out from their neighbours alone, so that
+// it costs the same after ten years of work as after ten days.
+
+/** Punches that follow one another in an employee's history, oldest first. */
+export interface PunchWindow {
+  punches: readonly Punch[];
+  hasEarlier: boolean;
+  hasLater: boolean;
+}
+
+/** What a change to the punches changes in all that is derived from them. */
+export interface Revision {
+  /** New or altered. */
+  days: Day[];
+  states: StateChange[];
+  gone: { dates: string[]; inPunchIds: string[]; stateTimes: string[] };
+  /** Private stretches that hold what used to be working time. */
+  madePrivate: Stretch[];
+}
+
+const ZONE_FURTHEST_AHEAD = 14 * HOUR;
+const ZONE_FURTHEST_BEHIND = 12 * HOUR;
+
+/**
+ * Whether a window holds, whole, every day that adding or altering `changed`
+ * can alter. Such a change reaches only to the fresh start on either side.
+ */
+export function covers(
+  window: PunchWindow,
+  changed: readonly Punch[],
+): boolean {
+  const times = changed.map(punch => toMs(punch.deviceTime));
+  const [first, last] = [Math.min(...times), Math.max(...times)];
+  const starts = freshStarts(window);
+  const before = starts.filter(start => start < first);
+  const after = starts.filter(start => start > last);
+  if (before.length === 0 || after.length === 0) {
+    return false;
+  }
+  const [from, until] = [Math.max(...before), Math.min(...after)];
+  const midnights = [...window.punches, ...changed]
+    .filter(({ deviceTime }) => from <= toMs(deviceTime))
+    .filter(({ deviceTime }) => toMs(deviceTime) < until)
+    .map(punch => toMs(punch.date));
+  return (
+    Math.min(...before) < Math.min(...midnights) - ZONE_FURTHEST_AHEAD &&
+    Math.max(...after) >= Math.max(...midnights) + DAY + ZONE_FURTHEST_BEHIND
+  );
+}
+
+/** Compares the punches of a covering window before and after a change. */
+export function revise(
+  before: readonly Punch[],
+  after: readonly Punch[],
+): Revision {
+  const days = changedDays(before, after);
+  const [oldStates, newStates] = [stateChanges(before), stateChanges(after)];
+  const states = differences(oldStates, newStates);
+  const wasPrivate = privateStretches(oldStates);
+  return {
+    days: days.after,
+    states: states.after,
+    gone: {
+      dates: lost(days, day => [day.date]),
+      inPunchIds: lost(days, day => day.segments.map(each => each.inPunchId)),
+      stateTimes: lost(states, state => [state.since]),
+    },
+    madePrivate: privateStretches(newStates).filter(
+      ({ from, until }) =>
+        !wasPrivate.some(old => old.from <= from && until <= old.until),
+    ),
+  };
+}
+
+interface Differences<T> {
+  before: T[];
+  after: T[];
+}
+
+/** Only the days that differ, as they were and as they become. */
+export function changedDays(
+  before: readonly Punch[],
+  after: readonly Punch[],
+): Differences<Day> {
+  return differences(deriveDays(before), deriveDays(after));
+}
+
+/**
+ * The times from which pairing owes nothing to earlier punches: each `in` that
+ * pairs in any state and shares its instant with no punch, and history's ends.
+ */
+function freshStarts({ punches, hasEarlier, hasLater }: PunchWindow): number[] {
+  const times = punches.map(punch => toMs(punch.deviceTime));
+  const starts = times.filter((time, index) => {
+    const punch = punches[index] as Punch;
+    const previous = times[index - 1] ?? (hasEarlier ? time : -Infinity);
+    const next = times[index + 1] ?? (hasLater ? time : Infinity);
+    const pairs = !punch.withdrawn && !isUnapproved(punch);
+    return punch.kind === 'in' && pairs && previous < time && time < next;
+  });
+  return [
+    ...(hasEarlier ? [] : [-Infinity]),
+    ...starts,
+    ...(hasLater ? [] : [Infinity]),
+  ];
+}
+
+function differences<T>(before: T[], after: T[]): Differences<T> {
+  const byText = (items: T[]) =>
+    new Map(items.map(item => [JSON.stringify(item), item]));
+  const onlyIn = (items: Map<string, T>, others: Map<string, T>) =>
+    Array.from(items).flatMap(([text, item]) =>
+      others.has(text) ? [] : [item],
+    );
+  const [old, fresh] = [byText(before), byText(after)];
+  return { before: onlyIn(old, fresh), after: onlyIn(fresh, old) };
+}
+
+function lost<T>(
+  { before, after }: Differences<T>,
+  keysOf: (item: T) => string[],
+): string[] {
+  const kept = new Set(after.flatMap(keysOf));
+  return before.flatMap(keysOf).filter(key => !kept.has(key));
+}

@@ -1,0 +1,42 @@
+import type { ProposedPunch } from '@lerem/core/api/attendance';
+import type { Language } from '@lerem/core/api/fields';
+import type { RequestForm } from '@lerem/core/api/requests';
+import type { PunchKind } from '@lerem/core/attendance/model';
+import { toIso } from '@lerem/core/time/units';
+
+const TITLES: Record<Language, Record<PunchKind, string>> = {
+  en: {
+    in: 'Forgotten clock-in',
+    out: 'Forgotten clock-out',
+    break_start: 'Missed start of a break',
+    break_end: 'Missed end of a break',
+  },
+  ar: {
+    in: 'نسيان تسجيل الدخول',
+    out: 'نسيان تسجيل الخروج',
+    break_start: 'بداية استراحة غير مسجلة',
+    break_end: 'نهاية استراحة غير مسجلة',
+  },
+  ckb: {
+    in: 'لەبیرچوونی تۆماری هاتن',
+    out: 'لەبیرچوونی تۆماری دەرچوون',
+    break_start: 'دەستپێکی پشووی تۆمارنەکراو',
+    break_end: 'کۆتایی پشووی تۆمارنەکراو',
+  },
+};
+
+/** The request for a proposed punch, titled as its sender would have. */
+export function proposalForm(
+  { id, kind, deviceTime, proposal }: ProposedPunch,
+  language: Language,
+  forDate: string | undefined,
+): RequestForm {
+  return {
+    id,
+    type: 'attendance_correction',
+    title: TITLES[language][kind],
+    details: proposal.note,
+    forDate,
+    correction: { add: [{ kind, time: toIso(deviceTime) }], setAside: [] },
+  };
+}

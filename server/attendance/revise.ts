@@ -1,0 +1,70 @@
+import type { Punch } from '@lerem/core/attendance/model';
+import { covers, revise, type Revision } from '@lerem/core/attendance/revision';
+import { toIso, toMs, type Instant } from '@lerem/core/time/units';
+import type { Stores } from '../database/database';
+import { ApiError } from '../http/api-error';
+import type { NewPunch, Period, StoredPunch } from './store';
+
+/** About three days of punches, which is nearly always enough. */
+const FIRST_MARGIN = 14;
+
+export function periodOf(instants: readonly Instant[]): Period {
+  const times = instants.map(toMs);
+  return { from: toIso(Math.min(...times)), to: toIso(Math.max(...times)) };
+}
+
+/** Enough of an employee's punches to work out what a change to some does. */
+export async function neighboursOf(
+  stores: Stores,
+  employeeId: string,
+  changed: readonly Punch[],
+): Promise<StoredPunch[]> {
+  if (changed.length === 0) {
+    return [];
+  }
+  const period = periodOf(changed.map(punch => punch.deviceTime));
+  for (let margin = FIRST_MARGIN; ; margin *= 4) {
+    const stored = await stores.attendance.punchesAround(
+      employeeId,
+      period,
+      margin,
+    );
+    const punches = punchesOf(stored);
+    const earlier = punches.filter(punch => punch.deviceTime < period.from);
+    const later = punches.filter(punch => punch.deviceTime > period.to);
+    const hasEarlier = earlier.length === margin;
+    const hasLater = later.length === margin;
+    if (covers({ punches, hasEarlier, hasLater }, changed)) {
+      return stored;
+    }
+  }
+}
+
+export function punchesOf(stored: readonly StoredPunch[]): Punch[] {
+  return stored.map(({ punch }) => punch);
+}
+
+export interface Change {
+  /** The neighbours as the stored days reflect them. */
+  before: Punch[];
+  /** The same punches as they are now, if any was altered. */
+  after?: Punch[];
+  added?: NewPunch[];
+}
+
+/** Stores a change, the days that follow from it, and forgets private points. */
+export async function applyChange(
+  stores: Stores,
+  employeeId: string,
+  { before, after = before, added = [] }: Change,
+): Promise<Revision> {
+  const revision = revise(before, [...after, ...punchesOf(added)]);
+  if (!(await stores.attendance.save(employeeId, added, revision))) {
+    // Another employee took an id this instant. A resend gets its verdict.
+    throw new ApiError('unavailable', 'Send these punches again.');
+  }
+  for (const stretch of revision.madePrivate) {
+    await stores.locations.deleteWithin(employeeId, stretch);
+  }
+  return revision;
+}

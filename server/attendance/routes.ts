@@ -1,0 +1,26 @@
+import * as api from '@lerem/core/api/attendance';
+import { monthRange } from '@lerem/core/time/dates';
+import type { FastifyInstance } from 'fastify';
+import type { Deps } from '../deps';
+import { rawJson, route } from '../http/route';
+import { syncPunches } from './sync';
+import { todayAnswer } from './today';
+
+export function attendanceRoutes(app: FastifyInstance, deps: Deps): void {
+  const { db } = deps;
+
+  route(app, api.syncPunches, async ({ employee, body }) => ({
+    results: await db.forEmployee(employee.id, stores =>
+      syncPunches(stores, employee, body.punches, deps.now()),
+    ),
+  }));
+
+  route(app, api.getToday, async ({ employee }) =>
+    rawJson(await todayAnswer(db, employee, deps.now())),
+  );
+
+  route(app, api.getHistory, async ({ employee, query }) => {
+    const days = await db.attendance.days(employee.id, monthRange(query.month));
+    return rawJson(`{"days":${days}}`);
+  });
+}

@@ -1,0 +1,66 @@
+import type { Evidence } from '@lerem/core/api/attendance';
+import type { Punch } from '@lerem/core/attendance/model';
+import type { Revision } from '@lerem/core/attendance/revision';
+import type { StateChange } from '@lerem/core/attendance/timeline';
+import type { Place } from '@lerem/core/geo/geofence';
+import type { DateRange } from '@lerem/core/time/dates';
+
+/** Instants, with both ends included. */
+export interface Period {
+  from: string;
+  to: string;
+}
+
+export interface StoredPunch {
+  employeeId: string;
+  punch: Punch;
+  /** Null for a proposed punch, and once erased. */
+  place: Place | null;
+}
+
+export interface NewPunch extends StoredPunch {
+  evidence?: Evidence;
+}
+
+export interface Review {
+  outcome: NonNullable<Punch['review']>;
+  by: string;
+  note: string | null;
+  at: string;
+}
+
+/** Days are answered as the text of a JSON array, oldest first. */
+export interface AttendanceStore {
+  /** Whoever they belong to. */
+  punches(ids: string[]): Promise<StoredPunch[]>;
+  proposedBy(requestId: string): Promise<StoredPunch[]>;
+  /** Those in the period and up to `margin` on each side of it, oldest first. */
+  punchesAround(
+    employeeId: string,
+    period: Period,
+    margin: number,
+  ): Promise<StoredPunch[]>;
+  /** False if a punch's id is taken, and the transaction must not commit. */
+  save(
+    employeeId: string,
+    punches: NewPunch[],
+    revision: Revision,
+  ): Promise<boolean>;
+
+  setReview(punchId: string, review: Review): Promise<void>;
+  /** A punch that is already withdrawn stays with its first request. */
+  withdraw(punchIds: string[], requestId: string): Promise<void>;
+  withdrawnBy(requestId: string): Promise<string[]>;
+
+  days(employeeId: string, range: DateRange): Promise<string>;
+  /**
+   * For each employee in turn, the days from their `from` on, and the day of
+   * the state that they are in at `at`.
+   */
+  recentDays(
+    employees: { id: string; from: string }[],
+    at: string,
+  ): Promise<string[]>;
+  /** The state in force when the period begins, and the changes within it. */
+  states(employeeId: string, period: Period): Promise<StateChange[]>;
+}

@@ -1,0 +1,123 @@
+import { randomUUID } from 'node:crypto';
+import type { Correction } from '@lerem/core/api/corrections';
+import {
+  applyCorrection,
+  asApproved,
+  proposedPunches,
+  withProposalStatus,
+} from '@lerem/core/attendance/correction';
+import type { Punch } from '@lerem/core/attendance/model';
+import { changedDays } from '@lerem/core/attendance/revision';
+import { isInFuture } from '@lerem/core/attendance/trust';
+import { toIso } from '@lerem/core/time/units';
+import { applyChange, neighboursOf, punchesOf } from '../attendance/revise';
+import type { Stores } from '../database/database';
+import type { Employee } from '../employees/store';
+import { ApiError } from '../http/api-error';
+
+// These run in a transaction that holds the employee's lock.
+
+export interface RequestedCorrection {
+  requestId: string;
+  correction: Correction;
+}
+
+/** Refuses a correction, or gives the date of the first day that it alters. */
+export async function checkCorrection(
+  stores: Stores,
+  employee: Employee,
+  correction: Correction,
+  now: number,
+): Promise<string | null> {
+  if (correction.add.some(({ time }) => isInFuture(time, now))) {
+    throw new ApiError(
+      'correction_in_future',
+      'A correction cannot add a time that is still to come.',
+    );
+  }
+  const setAside = await ownPunches(stores, employee.id, correction.setAside);
+  if (setAside.length !== new Set(correction.setAside).size) {
+    throw new ApiError(
+      'correction_unknown_punch',
+      'A punch to set aside is not on this employee’s record.',
+    );
+  }
+
+  const { id, timezone } = employee;
+  const trial = {
+    requestId: randomUUID(),
+    proposedAt: toIso(now),
+    status: 'approved',
+  } as const;
+  const changed = [
+    ...setAside,
+    ...proposedPunches(correction, trial, timezone),
+  ];
+  const punches = punchesOf(await neighboursOf(stores, id, changed));
+  const corrected = applyCorrection(punches, correction, trial, timezone);
+  const { after } = changedDays(punches, corrected);
+  return after.find(day => day.corrected)?.date ?? setAside[0]?.date ?? null;
+}
+
+/** Stores the punches that a new request proposes. */
+export async function proposeCorrection(
+  stores: Stores,
+  employee: Employee,
+  { requestId, correction }: RequestedCorrection,
+  now: number,
+): Promise<void> {
+  const punches = proposedPunches(
+    correction,
+    { requestId, proposedAt: toIso(now), status: 'pending' },
+    employee.timezone,
+  );
+  await applyChange(stores, employee.id, {
+    before: punchesOf(await neighboursOf(stores, employee.id, punches)),
+    added: punches.map(punch => ({
+      employeeId: employee.id,
+      punch: { ...punch, id: randomUUID() },
+      place: null,
+    })),
+  });
+}
+
+/** Derives the days again, once the request is no longer pending. */
+export async function settleCorrection(
+  stores: Stores,
+  employee: Employee,
+  requested: RequestedCorrection,
+): Promise<void> {
+  const { requestId, correction } = requested;
+  const request = await stores.requests.byId(requestId);
+  const approved = request?.status === 'approved';
+  const punches = await punchesNear(stores, employee.id, requested);
+  if (approved) {
+    await stores.attendance.withdraw(correction.setAside, requestId);
+  }
+  await applyChange(stores, employee.id, {
+    before: withProposalStatus(punches, requestId, 'pending'),
+    after: approved ? asApproved(punches, requestId, correction) : punches,
+  });
+}
+
+/** The punches of every day that a stored correction can alter. */
+export async function punchesNear(
+  stores: Stores,
+  employeeId: string,
+  { requestId, correction }: RequestedCorrection,
+): Promise<Punch[]> {
+  const changed = [
+    ...punchesOf(await stores.attendance.proposedBy(requestId)),
+    ...(await ownPunches(stores, employeeId, correction.setAside)),
+  ];
+  return punchesOf(await neighboursOf(stores, employeeId, changed));
+}
+
+async function ownPunches(
+  stores: Stores,
+  employeeId: string,
+  ids: string[],
+): Promise<Punch[]> {
+  const stored = await stores.attendance.punches(ids);
+  return punchesOf(stored.filter(each => each.employeeId === employeeId));
+}

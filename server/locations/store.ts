@@ -1,0 +1,17 @@
+import type { LocationPoint } from '@lerem/core/api/attendance';
+import type { SharedPoint } from '@lerem/core/attendance/sharing';
+import type { Stretch } from '@lerem/core/attendance/timeline';
+import type { Period } from '../attendance/store';
+
+export interface LocationStore {
+  /** Notes with each point the manager who can see it now. A resend adds nothing. */
+  add(employeeId: string, points: LocationPoint[]): Promise<void>;
+  /** Oldest first. */
+  shared(employeeId: string, period: Period): Promise<SharedPoint[]>;
+  deleteWithin(employeeId: string, stretch: Stretch): Promise<void>;
+  /**
+   * Deletes the old points of a few employees, from after the id `cursor`.
+   * Answers the next cursor, or null when no employee is left.
+   */
+  deleteBefore(instant: string, cursor: string | null): Promise<string | null>;
+}
