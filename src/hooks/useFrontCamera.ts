@@ -1,0 +1,21 @@
+import { useMemo, useRef, useState } from 'react';
+import type { CameraHandle, CameraProps } from '../types/device';
+
+/** Props for the device's camera, and its handle once it can take a photo. */
+export function useFrontCamera(shown: boolean, onError: () => void) {
+  const ref = useRef<CameraHandle>(null);
+  const [ready, setReady] = useState(false);
+  if (ready && !shown) {
+    setReady(false);
+  }
+
+  const props = useMemo<CameraProps>(
+    () => ({ ref, facing: 'front', onReady: () => setReady(true), onError }),
+    [onError],
+  );
+  return {
+    props: shown ? props : null,
+    ready,
+    handle: () => (ready ? ref.current : null),
+  };
+}

@@ -1,0 +1,36 @@
+import { useEffect, useMemo } from 'react';
+import type { PunchKind } from '@lerem/core/attendance/model';
+import { createPunchFlow } from '../services/punch/punch-flow';
+import { useAccount } from './useAccount';
+import { useFrontCamera } from './useFrontCamera';
+import { useWatched } from './useWatched';
+
+/** The whole punch flow. It starts when mounted, and asks for permissions itself. */
+export function usePunch(kind: PunchKind) {
+  const account = useAccount();
+  const flow = useMemo(() => createPunchFlow(account, kind), [account, kind]);
+  const state = useWatched(flow.state);
+  const allowed = useWatched(flow.cameraAllowed);
+  const over = state.step === 'done' || state.step === 'refused';
+  const camera = useFrontCamera(allowed && !over, flow.onCameraError);
+
+  useEffect(() => {
+    void flow.start();
+    return flow.stop;
+  }, [flow]);
+
+  return {
+    state,
+    camera: camera.props,
+    canCapture: state.step === 'ready' && camera.ready,
+    capture(): void {
+      const handle = camera.handle();
+      if (handle) {
+        void flow.capture(handle);
+      }
+    },
+    retry(): void {
+      void flow.start();
+    },
+  };
+}

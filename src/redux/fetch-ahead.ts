@@ -1,0 +1,107 @@
+import { monthsIn, offlineRange } from '@lerem/core/sync/offline-range';
+import { monthOf } from '@lerem/core/time/dates';
+import { HOUR, MINUTE } from '@lerem/core/time/units';
+import type { Account } from '../services/account';
+import { stopAll, whenOn } from '../services/watched';
+import type { Unsubscribe } from '../types/device';
+import { attendanceApi } from './endpoints/attendance';
+import { calendarApi } from './endpoints/calendar';
+import { leaveApi } from './endpoints/leave';
+import { payslipsApi } from './endpoints/payslips';
+import { profileApi } from './endpoints/profile';
+import type { AnswerKeeper } from './kept-answers';
+import type { Store } from './store';
+
+// How old an answer that no screen shows may get. A whole site opens the app
+// at 08:00, and should not ask for two months of history each time.
+const ALWAYS = 0;
+const RECENT_MS = 15 * MINUTE;
+const SETTLED_MS = 12 * HOUR;
+
+const BY_AGE_ONLY = {
+  subscriptionOptions: { refetchOnFocus: false, refetchOnReconnect: false },
+};
+
+/** Keeps on the phone what must be readable offline, opened or not. */
+export function fetchAhead(
+  store: Store,
+  account: Account,
+  keeper: AnswerKeeper,
+): Unsubscribe {
+  const { ledger, device } = account;
+  let release: Unsubscribe | undefined;
+
+  function update() {
+    const held = subscribe(store, ledger.date.get());
+    release?.();
+    release = stopAll(held.map(({ query }) => query.unsubscribe));
+    keeper.pin(held.map(({ query }) => query.queryCacheKey));
+
+    for (const { query, maxAgeMs } of held) {
+      const answer = store.getState().api.queries[query.queryCacheKey];
+      const age = Math.abs(
+        device.clock.now() - (answer?.fulfilledTimeStamp ?? 0),
+      );
+      if (
+        answer?.status === 'rejected' ||
+        (answer?.status === 'fulfilled' && age >= maxAgeMs)
+      ) {
+        void query.refetch();
+      }
+    }
+  }
+
+  update();
+  return stopAll([
+    whenOn(account.foreground, update),
+    whenOn(account.online, () => account.foreground.get() && update()),
+    ledger.date.subscribe(() => account.foreground.get() && update()),
+    () => release?.(),
+  ]);
+}
+
+function subscribe({ dispatch }: Store, today: string) {
+  const range = offlineRange(today);
+  const maxAgeOf = (month: string) =>
+    month < monthOf(today) ? SETTLED_MS : RECENT_MS;
+  return [
+    {
+      query: dispatch(
+        attendanceApi.endpoints.today.initiate(undefined, BY_AGE_ONLY),
+      ),
+      maxAgeMs: ALWAYS,
+    },
+    {
+      query: dispatch(
+        profileApi.endpoints.profile.initiate(undefined, BY_AGE_ONLY),
+      ),
+      maxAgeMs: ALWAYS,
+    },
+    ...monthsIn(range)
+      .reverse()
+      .map(month => ({
+        query: dispatch(
+          calendarApi.endpoints.calendar.initiate(month, BY_AGE_ONLY),
+        ),
+        maxAgeMs: maxAgeOf(month),
+      })),
+    ...monthsIn({ from: range.from, to: today }).map(month => ({
+      query: dispatch(
+        attendanceApi.endpoints.history.initiate(month, BY_AGE_ONLY),
+      ),
+      maxAgeMs: maxAgeOf(month),
+    })),
+    {
+      query: dispatch(
+        leaveApi.endpoints.balances.initiate(undefined, BY_AGE_ONLY),
+      ),
+      maxAgeMs: RECENT_MS,
+    },
+    {
+      query: dispatch(
+        payslipsApi.endpoints.payslips.initiate(undefined, BY_AGE_ONLY),
+      ),
+      maxAgeMs: SETTLED_MS,
+    },
+  ];
+}

@@ -1,0 +1,60 @@
+import type { Evidence } from '@lerem/core/api/attendance';
+import { CLOCK_TOLERANCE_MS } from '@lerem/core/attendance/status';
+import { toIso } from '@lerem/core/time/units';
+import type {
+  Clock,
+  KeyValueStore,
+  MonotonicReading,
+} from '../../types/device';
+import { slot } from '../storage/slot';
+
+/** The server's time as one answer gave it. */
+interface Sighting {
+  serverTime: number;
+  monotonic: MonotonicReading;
+  /** How far ahead the phone's clock surely was; negative when behind. */
+  aheadMs: number;
+}
+
+export type ServerClock = ReturnType<typeof createServerClock>;
+
+export function createServerClock(clock: Clock, storage: KeyValueStore) {
+  const saved = slot<Sighting>(storage, 'server-time');
+  let latest = saved.read();
+
+  return {
+    latest: () => latest,
+
+    /** The server read its clock at some moment since `sentAt`, a monotonic time. */
+    note(serverTime: number, sentAt: number): void {
+      const monotonic = clock.monotonic();
+      const atMost = clock.now() - serverTime;
+      const atLeast = atMost - (monotonic.ms - sentAt);
+      const aheadMs = atMost < 0 ? atMost : Math.max(0, atLeast);
+      latest = { serverTime, monotonic, aheadMs };
+      saved.write(latest);
+    },
+
+    /** What lets the server check the phone's clock at this moment. */
+    evidence(): Evidence {
+      if (!latest) {
+        return {};
+      }
+      const serverTime = toIso(latest.serverTime);
+      const { ms, origin, countsSleep } = clock.monotonic();
+      const elapsedMs = Math.round(ms - latest.monotonic.ms);
+      return origin === latest.monotonic.origin && elapsedMs >= 0
+        ? { serverTime, elapsedMs, elapsedCountsSleep: countsSleep }
+        : { serverTime };
+    },
+
+    /** A fix may be stamped by the satellites, which a fast clock makes look old. */
+    ageOfFix(time: number): number {
+      const ahead = Math.min(
+        Math.max(0, latest?.aheadMs ?? 0),
+        CLOCK_TOLERANCE_MS,
+      );
+      return Math.max(0, clock.now() - ahead - time);
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import type { PunchKind } from '@lerem/core/attendance/model';
+import { nextState } from '@lerem/core/attendance/state-machine';
+import { CLOCK_TOLERANCE_MS } from '@lerem/core/attendance/status';
+import { MINUTE, toIso, toMs } from '@lerem/core/time/units';
+import type { PunchRefusal } from '../../types/punch';
+import type { Account } from '../account';
+
+export function stateRefusal(
+  { ledger }: Account,
+  kind: PunchKind,
+): PunchRefusal | null {
+  const status = ledger.status.get();
+  if (!status) {
+    return { reason: 'state_unknown' };
+  }
+  return nextState(status.state, kind) ? null : { reason: 'wrong_state' };
+}
+
+/** Judges the phone's clock by the server's latest answer. */
+export function clockRefusal({ serverClock }: Account): PunchRefusal | null {
+  const offMs = Math.abs(serverClock.latest()?.aheadMs ?? 0);
+  return offMs > CLOCK_TOLERANCE_MS
+    ? { reason: 'clock_wrong', minutesOff: Math.round(offMs / MINUTE) }
+    : null;
+}
+
+/**
+ * Punches pair in time order, so a clock that was nudged back must not date
+ * one before the punch that it follows.
+ */
+export function afterLastPunch({ ledger }: Account, at: number): string {
+  return toIso(Math.max(at, toMs(ledger.status.get()?.since ?? 0) + 1));
+}

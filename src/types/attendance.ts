@@ -1,0 +1,20 @@
+import type { Calendar } from '@lerem/core/api/calendar';
+import type { Day } from '@lerem/core/attendance/model';
+import type { ShiftStatus } from '@lerem/core/attendance/status';
+
+/** Unsent punches are merged into all of these. */
+export interface TodayView {
+  /** Today's date in the employee's zone. */
+  date: string;
+  status: ShiftStatus;
+  /** Today, after the earlier day of a segment that is still running. */
+  days: Day[];
+  /** Today's plan, with a night shift from yesterday until it ends. */
+  calendar: Calendar;
+}
+
+export interface MonthView {
+  /** Oldest first; only days that have a punch. */
+  days: Day[];
+  calendar: Calendar;
+}
