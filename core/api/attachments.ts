@@ -3,7 +3,7 @@ import { endpoint } from './endpoint';
 import { byId, photoDataUri } from './fields';
 
 /** Enough to read the small print of a receipt. */
-export const ATTACHMENT_LIMITS = { longEdgePx: 1600, maxBytes: 400_000 };
+export const ATTACHMENT_LIMITS = { longEdgePx: 1600, maxBytes: 300_000 };
 
 /** Stores a photo, which a request then names as its `attachmentId`. */
 export const uploadAttachment = endpoint({

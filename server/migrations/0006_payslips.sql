@@ -20,7 +20,7 @@ create table private.payslip_files (
 create function private.read_month(typed text) returns text
 language plpgsql immutable as $$
 declare
-  tidy text := replace(translate(private.tidy(typed), '٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹/.–', '01234567890123456789---'), ' ', '');
+  tidy text := translate(private.latin_digits(private.tidy(typed)), '/.– ', '---');
   parts text[] := regexp_match(
     regexp_replace(tidy, '^([0-9]{1,2})-([0-9]{4})$', '\2-\1'),
     '^(20[0-9]{2})-(0?[1-9]|1[0-2])(-(0?[1-9]|[12][0-9]|3[01]))?$');

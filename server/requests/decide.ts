@@ -25,7 +25,7 @@ export async function decideGeneralRequest(
 ): Promise<GeneralRequest> {
   const request = await requestVisibleTo(stores, decider, requestId);
   const outcome = outcomeOfDecision(request, decider, decision, now);
-  await close(stores, request, outcome, now);
+  await close(stores, request, outcome);
   if (request.type === 'face_reenroll' && outcome.status === 'approved') {
     await stores.faces.allowReenrollment(request.employeeId, request.id);
   }
@@ -50,7 +50,7 @@ export async function cancelGeneralRequest(
 ): Promise<GeneralRequest> {
   const request = await requestVisibleTo(stores, employee, requestId);
   const outcome = outcomeOfCancelling(request, employee, now);
-  await close(stores, request, outcome, now);
+  await close(stores, request, outcome);
   return ended(request, outcome);
 }
 
@@ -66,11 +66,10 @@ async function close(
   stores: Stores,
   { id: requestId, employeeId, correction }: GeneralRequest,
   outcome: Outcome,
-  now: number,
 ) {
   await stores.requests.close(requestId, outcome);
   if (correction) {
     const owner = (await stores.employees.byId(employeeId)) ?? noSuchRequest();
-    await settleCorrection(stores, owner, { requestId, correction }, now);
+    await settleCorrection(stores, owner, { requestId, correction });
   }
 }

@@ -19,16 +19,29 @@ export async function submitRequest(
   checkExtras(form);
   const earlier = await stores.requests.byId(form.id);
   if (earlier) {
-    return answerResend(stores, employee, filledIn(form), earlier);
+    const sent = filledIn(dated(form, earlier.forDate));
+    return answerResend(stores, employee, sent, earlier);
   }
   const { id: requestId, correction } = form;
   if (!correction) {
     return openRequest(stores, employee, form, now);
   }
-  await checkCorrection(stores, employee, correction, now);
-  const request = await openRequest(stores, employee, form, now);
+  const firstDay = await checkCorrection(stores, employee, correction, now);
+  const request = await openRequest(
+    stores,
+    employee,
+    dated(form, firstDay),
+    now,
+  );
   await proposeCorrection(stores, employee, { requestId, correction }, now);
   return request;
+}
+
+/** A correction sent with no date is filed under the first day that it alters. */
+function dated(form: RequestForm, firstDay: string | null): RequestForm {
+  return form.correction
+    ? { ...form, forDate: form.forDate ?? firstDay }
+    : form;
 }
 
 function checkExtras({ type, correction, attachmentId }: RequestForm): void {
