@@ -23,7 +23,7 @@ interface Session {
 export function memoryAuthStore(
   memory: Memory,
   channels: EventEmitter,
-): AuthStore & { closeAccount(email: string): void } {
+): AuthStore & { closeAccount(email: string): Promise<void> } {
   const { employees } = memory.company;
   const subjectsByEmail = new Map<string, string>();
   const codes = new Map<string, Code>();
@@ -56,19 +56,28 @@ export function memoryAuthStore(
       return subject;
     },
 
-    async linkEmployee(subject) {
+    async linkEmployee(subject, signedInSince) {
       const employee = employees.find(
         row => row.active && subjectsByEmail.get(row.email) === subject,
       );
-      if (employee) {
+      if (employee && employee.authSubject !== subject) {
         employee.authSubject = subject;
+        endSessions(
+          session =>
+            session.subject === subject && session.signedInAt < signedInSince,
+        );
       }
     },
 
-    closeAccount(email) {
-      endSessions(session => session.subject === subjectsByEmail.get(email));
+    async closeAccount(email) {
+      const { passkeys } = memory.stores;
+      const subject = subjectsByEmail.get(email) ?? '';
       subjectsByEmail.delete(email);
       codes.delete(email);
+      endSessions(session => session.subject === subject);
+      for (const { id } of await passkeys.of(subject)) {
+        await passkeys.remove(subject, id);
+      }
     },
 
     async startSession(subject, pair) {

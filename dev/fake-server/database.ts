@@ -59,11 +59,11 @@ export function memoryDatabase(now: () => number): {
         lastTurns.set(employeeId, turn);
         return turn;
       },
-      listen(channel, { onMessage, onListening }) {
-        channels.on(channel, onMessage);
+      listen(names, { onMessage, onListening }) {
+        [names].flat().forEach(name => channels.on(name, onMessage));
         onListening();
         return async () => {
-          channels.off(channel, onMessage);
+          [names].flat().forEach(name => channels.off(name, onMessage));
         };
       },
       check: async () => {},
@@ -76,7 +76,7 @@ export function memoryDatabase(now: () => number): {
         await hr.updateEmployee(id, change);
         const updated = await stores.employees.byId(id);
         if (old?.active && !(updated?.active && updated.email === old.email)) {
-          closeAccount(old.email);
+          await closeAccount(old.email);
         }
       },
     },

@@ -12,15 +12,14 @@ export function memoryNotificationStore(
   const newestFirst: StoredNotification[] = [];
   const of = (employeeId: string) =>
     newestFirst.filter(row => row.employeeId === employeeId);
+  const unreadOf = (employeeId: string) =>
+    of(employeeId).filter(row => !row.readAt);
 
   return {
     async add(notification) {
-      const id = randomUUID();
-      newestFirst.unshift({ ...notification, id, readAt: null });
-      channels.emit(NOTIFICATION_CHANNEL, `${notification.employeeId} ${id}`);
+      newestFirst.unshift({ ...notification, id: randomUUID(), readAt: null });
+      channels.emit(NOTIFICATION_CHANNEL, notification.employeeId);
     },
-
-    byId: async id => newestFirst.find(row => row.id === id) ?? null,
 
     async page(employeeId, { cursor, limit }) {
       const own = of(employeeId);
@@ -28,8 +27,9 @@ export function memoryNotificationStore(
       return cursor && start === 0 ? [] : own.slice(start, start + limit);
     },
 
-    unreadCount: async employeeId =>
-      of(employeeId).filter(row => !row.readAt).length,
+    unread: async (employeeId, limit) => unreadOf(employeeId).slice(0, limit),
+
+    unreadCount: async employeeId => unreadOf(employeeId).length,
 
     async markRead(employeeId, id, readAt) {
       const notification = of(employeeId).find(row => row.id === id);

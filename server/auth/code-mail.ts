@@ -20,8 +20,8 @@ const WORDING: Record<Language, Wording> = {
   },
   ar: {
     direction: 'rtl',
-    subject: 'رمز تسجيل الدخول إلى Lerem',
-    lead: 'أدخل هذا الرمز في Lerem لتسجيل الدخول:',
+    subject: 'رمز الدخول إلى حسابك في Lerem',
+    lead: 'أدخل هذا الرمز في Lerem للدخول إلى حسابك:',
     expiry: minutes => `الرمز صالح لمرة واحدة ولمدة ${minutes} دقائق.`,
     warning: 'لا تشاركه مع أحد. إذا لم تطلبه، فتجاهل هذه الرسالة.',
   },

@@ -30,7 +30,13 @@ async function issueCode(deps: Deps, email: string, language: Language) {
     db.employees.hasMailDomain(email.slice(email.indexOf('@') + 1)),
   ]);
   if (isOurDomain) {
-    const words = codeMail(employee?.language ?? language, code, CODE_MINUTES);
+    // A profile starts in English, which a new hire may not read.
+    const saved = employee?.language ?? 'en';
+    const words = codeMail(
+      saved === 'en' ? language : saved,
+      code,
+      CODE_MINUTES,
+    );
     await mailer.send({ to: email, ...words });
   } else {
     // Nothing is sent, but an outage must look the same for every address.

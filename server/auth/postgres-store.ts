@@ -55,12 +55,18 @@ export function postgresAuthStore(sql: Sql): AuthStore {
       return subject;
     },
 
-    async linkEmployee(subject) {
+    async linkEmployee(subject, signedInSince) {
       await raw`
-        update employees e set auth_subject = a.subject
-        from private.accounts a
-        where a.subject = ${subject} and e.email = a.email and e.active
-          and e.auth_subject is distinct from a.subject`.execute(sql);
+        with linked as (
+          update employees e set auth_subject = a.subject
+          from private.accounts a
+          where a.subject = ${subject} and e.email = a.email and e.active
+            and e.auth_subject is distinct from a.subject
+          returning a.subject
+        )
+        delete from private.sessions s using linked
+        where s.subject = linked.subject and s.signed_in_at < ${signedInSince}
+      `.execute(sql);
     },
 
     async startSession(subject, pair) {

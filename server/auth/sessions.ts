@@ -9,7 +9,6 @@ import type { TokenPair } from './store';
 
 export const ACCESS_TOKEN_MS = HOUR;
 export const IDLE_SESSION_MS = 90 * DAY;
-/** After this long, the address may have passed to another person. */
 const PROFILE_WAIT_MS = DAY;
 /** A retired token that arrives this soon is a delayed call, not a copy. */
 const STRAGGLER_MS = 10 * MINUTE;
@@ -54,40 +53,45 @@ export async function startSession(
   return tokens;
 }
 
+/** A session from long before may be that of the address's earlier holder. */
+function linkEmployee({ db, now }: SessionDeps, subject: string) {
+  return db.auth.linkEmployee(subject, toIso(now() - PROFILE_WAIT_MS));
+}
+
 /** For someone who has shown that the address is theirs. */
 export async function signIn(
   deps: SessionDeps,
   email: string,
 ): Promise<Tokens> {
   const subject = await deps.db.auth.subjectFor(email);
-  await deps.db.auth.linkEmployee(subject);
+  await linkEmployee(deps, subject);
   return startSession(deps, subject);
 }
 
-export async function authenticate(
-  { db, now }: SessionDeps,
-  accessToken: string,
-): Promise<Caller> {
-  const accessHash = digest(accessToken);
-  const bearer = await db.auth.bearer(accessHash);
+async function findBearer({ db, now }: SessionDeps, accessToken: string) {
+  const bearer = await db.auth.bearer(digest(accessToken));
   const expiresAt = bearer ? toMs(bearer.issuedAt) + ACCESS_TOKEN_MS : 0;
   if (!bearer || expiresAt <= now()) {
     throw signInAgain();
   }
-  let { employee } = bearer;
-  if (!employee) {
-    if (now() - toMs(bearer.signedInAt) > PROFILE_WAIT_MS) {
-      await db.auth.endSession(bearer.sessionId);
-      throw signInAgain();
-    }
+  return { ...bearer, expiresAt };
+}
+
+export async function authenticate(
+  deps: SessionDeps,
+  accessToken: string,
+): Promise<Caller> {
+  let bearer = await findBearer(deps, accessToken);
+  if (!bearer.employee) {
     // HR may have set the profile up since the sign-in.
-    await db.auth.linkEmployee(bearer.subject);
-    employee = (await db.auth.bearer(accessHash))?.employee ?? null;
+    await linkEmployee(deps, bearer.subject);
+    bearer = await findBearer(deps, accessToken);
   }
+  const { employee, sessionId, expiresAt } = bearer;
   if (!employee) {
     throw new ApiError('no_profile', 'Your account is not set up by HR yet.');
   }
-  return { employee, sessionId: bearer.sessionId, expiresAt };
+  return { employee, sessionId, expiresAt };
 }
 
 /**

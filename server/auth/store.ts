@@ -30,8 +30,11 @@ export interface AuthStore {
 
   /** The subject of the address's account, which is made if there is none. */
   subjectFor(email: string): Promise<string>;
-  /** Sets the `authSubject` of the active employee with the account's address. */
-  linkEmployee(subject: string): Promise<void>;
+  /**
+   * Sets the `authSubject` of the active employee with the account's address.
+   * If that changes it, sessions that began before `signedInSince` end.
+   */
+  linkEmployee(subject: string, signedInSince: string): Promise<void>;
 
   /** False when the account has just been closed. */
   startSession(subject: string, pair: TokenPair): Promise<boolean>;

@@ -42,8 +42,11 @@ export interface Database extends Stores {
     employeeId: string,
     work: (stores: Stores) => Promise<T>,
   ): Promise<T>;
-  /** Hears a channel from every server, until the returned function is called. */
-  listen(channel: string, subscriber: Subscriber): () => Promise<void>;
+  /** Hears messages from every server, until the returned function is called. */
+  listen(
+    channels: string | string[],
+    subscriber: Subscriber,
+  ): () => Promise<void>;
   /** Rejects when the database cannot work. */
   check(): Promise<void>;
 }

@@ -11,7 +11,7 @@ const ignore = () => {};
 /** LISTENs on a connection of its own, and makes a new one whenever it is lost. */
 export function listen(
   config: pg.ClientConfig,
-  channel: string,
+  channels: string[],
   subscriber: Subscriber,
 ): () => Promise<void> {
   const stopping = new AbortController();
@@ -23,7 +23,9 @@ export function listen(
       subscriber.onMessage(payload),
     );
     await client.connect();
-    await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+    for (const channel of channels) {
+      await client.query(`listen ${pg.escapeIdentifier(channel)}`);
+    }
     signal.throwIfAborted();
     subscriber.onListening();
     await once(client, 'end', { signal });

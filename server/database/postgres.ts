@@ -75,7 +75,8 @@ export function postgresDatabase(pool: pg.Pool): Database {
       withEmployeeLock(sql, employeeId, transaction =>
         work(postgresStores(transaction)),
       ),
-    listen: (channel, subscriber) => listen(pool.options, channel, subscriber),
+    listen: (channels, subscriber) =>
+      listen(pool.options, [channels].flat(), subscriber),
     async check() {
       await sql.executeQuery(PING);
     },

@@ -2,11 +2,13 @@ import type { FastifyInstance } from 'fastify';
 import { authenticate } from '../auth/sessions';
 import type { Deps } from '../deps';
 import { ApiError } from './api-error';
+import { createCallCounter } from './call-counter';
 
 const BEARER = /^Bearer +(\S+)$/i;
 
 /** Holds every endpoint to its declared access, before any body is read. */
 export function guardAccess(app: FastifyInstance, deps: Deps): void {
+  const countCall = createCallCounter(deps.settings.callsPerEmployee);
   app.decorateRequest('employee', null);
   app.addHook('onRequest', async request => {
     const access = request.routeOptions.config.endpoint?.access ?? 'public';
@@ -19,6 +21,7 @@ export function guardAccess(app: FastifyInstance, deps: Deps): void {
     }
     const { employee } = await app.gates.calls(() => authenticate(deps, token));
     request.employee = employee;
+    countCall(employee.id, deps.now());
     if (access === 'manager' && !employee.isManager) {
       throw new ApiError('forbidden', 'Only managers can do this.');
     }

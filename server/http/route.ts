@@ -84,7 +84,7 @@ export function route<E extends Endpoint>(
     checkPhotoHeaders(request);
     return app.gates.photoBytes(
       async () => answer(request, reply, await readPhotoForm(request)),
-      photoBytes(request),
+      { weight: photoBytes(request), owner: request.employee?.id },
     );
   }
 

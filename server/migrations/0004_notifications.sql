@@ -11,13 +11,13 @@ create table private.notifications (
   created_at timestamptz(3) not null default clock_timestamp()
 );
 create index on private.notifications (employee_id, position);
-create index notifications_unread on private.notifications (employee_id)
+create index notifications_unread on private.notifications (employee_id, position)
 where read_at is null;
 
 create function private.announce_notification() returns trigger
 language plpgsql as $$
 begin
-  perform pg_notify('notifications', new.employee_id || ' ' || new.id);
+  perform pg_notify('notifications', new.employee_id::text);
   return null;
 end
 $$;
@@ -26,10 +26,9 @@ create trigger announce after insert on private.notifications for each row
 execute function private.announce_notification();
 
 create table private.device_tokens (
-  token text not null,
+  token text primary key,
   employee_id uuid not null references employees on delete cascade,
   platform text not null,
-  updated_at timestamptz not null,
-  primary key (token)
+  updated_at timestamptz not null
 );
 create index on private.device_tokens (employee_id);

@@ -2,7 +2,7 @@ import type { Sql } from '../database/sql';
 import type { NotificationStore, StoredNotification } from './store';
 
 export function postgresNotificationStore(sql: Sql): NotificationStore {
-  const notifications = () =>
+  const of = (employeeId: string) =>
     sql
       .selectFrom('private.notifications')
       .select([
@@ -13,6 +13,7 @@ export function postgresNotificationStore(sql: Sql): NotificationStore {
         'read_at as readAt',
         'created_at as createdAt',
       ])
+      .where('employee_id', '=', employeeId)
       .$castTo<StoredNotification>();
 
   return {
@@ -28,11 +29,8 @@ export function postgresNotificationStore(sql: Sql): NotificationStore {
         .execute();
     },
 
-    byId: async id =>
-      (await notifications().where('id', '=', id).executeTakeFirst()) ?? null,
-
     page(employeeId, { cursor, limit }) {
-      const own = notifications().where('employee_id', '=', employeeId);
+      const own = of(employeeId);
       const rest = cursor
         ? own.where(
             'position',
@@ -42,6 +40,13 @@ export function postgresNotificationStore(sql: Sql): NotificationStore {
         : own;
       return rest.orderBy('position', 'desc').limit(limit).execute();
     },
+
+    unread: (employeeId, limit) =>
+      of(employeeId)
+        .where('read_at', 'is', null)
+        .orderBy('position', 'desc')
+        .limit(limit)
+        .execute(),
 
     async unreadCount(employeeId) {
       const { count } = await sql

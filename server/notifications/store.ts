@@ -1,6 +1,6 @@
 import type { News } from '@lerem/core/api/notifications';
 
-/** Carries `<employee id> <notification id>` for each new notification. */
+/** Carries the id of each employee who gets a notification. */
 export const NOTIFICATION_CHANNEL = 'notifications';
 
 export interface NewNotification {
@@ -17,12 +17,13 @@ export interface StoredNotification extends NewNotification {
 
 export interface NotificationStore {
   add(notification: NewNotification): Promise<void>;
-  byId(id: string): Promise<StoredNotification | null>;
   /** Newest first, from after the notification whose id is `cursor`. */
   page(
     employeeId: string,
     page: { cursor?: string; limit: number },
   ): Promise<StoredNotification[]>;
+  /** Newest first. */
+  unread(employeeId: string, limit: number): Promise<StoredNotification[]>;
   unreadCount(employeeId: string): Promise<number>;
   /** False when the employee has no such notification. */
   markRead(employeeId: string, id: string, readAt: string): Promise<boolean>;
