@@ -4,11 +4,8 @@ import { zoneNames } from '@lerem/core/time/zones';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 import { z } from 'zod';
-import {
-  createSql,
-  postgresStores,
-  withEmployeeLock,
-} from '../database/postgres';
+import { postgresStores, withEmployeeLock } from '../database/postgres';
+import { createSql } from '../database/sql';
 import type { Deps } from '../deps';
 import { ApiError } from '../http/api-error';
 import { ACTIONS } from './actions';

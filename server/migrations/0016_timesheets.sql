@@ -122,3 +122,9 @@ lateral (
 ) sums
 where m.last_day >= least((select min(date) from segments), (select min(date) from shift_assignments))
   and m.first_day <= greatest((select max(date) from segments), (select max(date) from shift_assignments), current_date) + 366;
+
+-- Compiling these views to machine code takes far longer than running them.
+do $$
+begin
+  execute format('alter database %I set jit = off', current_database());
+end $$;
