@@ -303,3 +303,48 @@ describe('a proposed punch', () => {
     expect(day.punches).toHaveLength(3);
   });
 });
+
+describe('a proposal beside a void punch', () => {
+  const approved = proposed('20:00', 'approved');
+
+  it('replaces a rejected in or out that was not set aside', () => {
+    expect(
+      segments([
+        punch('in', '08:00', approved),
+        punch('in', '08:00:23', REJECTED),
+        punch('out', '16:00:20', REJECTED),
+        punch('out', '16:05', approved),
+      ]),
+    ).toEqual([['counted', 485]]);
+  });
+
+  it('replaces a declined out', () => {
+    expect(
+      segments([
+        punch('in', '08:00'),
+        punch('out', '17:00', proposed('17:05', 'declined')),
+        punch('out', '17:30', approved),
+      ]),
+    ).toEqual([['counted', 570]]);
+  });
+
+  it('reopens the shift while it waits, so that the employee can clock out', () => {
+    expect(
+      segments([
+        punch('in', '08:00', proposed('08:10', 'pending')),
+        punch('in', '08:00:23', REJECTED),
+      ]),
+    ).toEqual([['open', 0]]);
+  });
+});
+
+it('keeps a shift running when an earlier punch was dated in the future', () => {
+  const [today] = deriveDays([
+    punch('in', '01-11 08:00', {
+      flags: ['future_time'],
+      receivedAt: baghdad('07:00'),
+    }),
+    punch('in', '08:00'),
+  ]);
+  expect(liveTotal(today, Date.parse(baghdad('10:00')))).toBe(120);
+});

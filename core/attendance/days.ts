@@ -10,7 +10,10 @@ export const LONG_SEGMENT_MS = 16 * HOUR;
 export function deriveDays(punches: readonly Punch[]): Day[] {
   const { pairs, strays, placed } = pairPunches(punches);
   const segments = new Map(
-    pairs.map(pair => [pair.in, toSegment(pair, pair === pairs.at(-1))]),
+    pairs.map((pair, index) => [
+      pair.in,
+      toSegment(pair, isLatest(pair, pairs[index + 1])),
+    ]),
   );
   const strayPunches = new Set(strays);
   const days = new Map<string, Day>();
@@ -72,6 +75,16 @@ export function liveTotal(day: Day, now: number): number {
   return day.segments.reduce(
     (total, segment) => total + liveMinutes(segment, day, now),
     0,
+  );
+}
+
+/** A pair dated in the future, which had arrived already, is not a later one. */
+function isLatest(pair: Pair, next: Pair | undefined): boolean {
+  return (
+    !next ||
+    (next.in.flags.includes('future_time') &&
+      next.in.receivedAt !== null &&
+      toMs(next.in.receivedAt) <= toMs(pair.in.deviceTime))
   );
 }
 

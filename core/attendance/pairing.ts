@@ -1,7 +1,8 @@
-import { toMs } from '../time/units';
-import type { Punch, PunchKind } from './model';
+import type { Punch } from './model';
+import { inTimeOrder, takeNext } from './order';
 import { isUnapproved, standingOf } from './standing';
-import { nextState, type ShiftState } from './state-machine';
+import type { ShiftState } from './state-machine';
+import { takesPart } from './takes-part';
 
 /** An `in` with the punches that pair with it, whether or not they earn. */
 export interface Pair {
@@ -26,10 +27,9 @@ export function pairPunches(punches: readonly Punch[]): Pairing {
   for (let index = 0; index < ordered.length; index++) {
     const state = stateOf(open);
     const punch = takeNext(ordered, index, state);
-    const pairs =
-      !punch.withdrawn &&
-      (!isUnapproved(punch) ||
-        movedTheState(punch, state, ordered.slice(index + 1)));
+    const pairs = takesPart(punch, state, open?.in, () =>
+      ordered.slice(index + 1),
+    );
 
     if (pairs && punch.kind === 'in') {
       open = { in: punch, breaks: [], out: null };
@@ -91,62 +91,4 @@ export function unpaidBreaks(
 
 function hasUnpaidBreak(pair: Pair): boolean {
   return unpaidBreaks(pair).at(-1)?.end === null;
-}
-
-/**
- * Before approval a proposal pairs only if it was the employee's next move
- * when made, since their later punches build on it. One that edits the past
- * must not cost minutes that were already earned.
- */
-function movedTheState(
-  punch: Punch,
-  state: ShiftState,
-  later: readonly Punch[],
-): boolean {
-  const following = later.find(
-    other => !other.withdrawn && !isUnapproved(other),
-  );
-  const editsThePast =
-    following !== undefined &&
-    punch.proposal !== null &&
-    toMs(following.deviceTime) <= toMs(punch.proposal.proposedAt);
-  return !editsThePast && nextState(state, punch.kind) !== null;
-}
-
-const KIND_ORDER: PunchKind[] = ['break_end', 'break_start', 'out', 'in'];
-const STANDING_ORDER = ['earning', 'awaiting_approval', 'void'];
-
-/** Of two punches with one id, the later in the list wins. */
-function inTimeOrder(punches: readonly Punch[]): Punch[] {
-  return Array.from(
-    new Map(punches.map(punch => [punch.id, punch])).values(),
-  ).sort(
-    (a, b) =>
-      toMs(a.deviceTime) - toMs(b.deviceTime) ||
-      KIND_ORDER.indexOf(a.kind) - KIND_ORDER.indexOf(b.kind) ||
-      STANDING_ORDER.indexOf(standingOf(a)) -
-        STANDING_ORDER.indexOf(standingOf(b)) ||
-      (a.id < b.id ? -1 : 1),
-  );
-}
-
-/**
- * Moves to `index`, and returns, the punch that comes next. Corrections name
- * whole minutes, so an `out` and an `in` can share an instant: the one that
- * the state allows goes first.
- */
-function takeNext(ordered: Punch[], index: number, state: ShiftState): Punch {
-  const first = ordered[index] as Punch;
-  for (let at = index; at < ordered.length; at++) {
-    const tied = ordered[at] as Punch;
-    if (at > index && toMs(tied.deviceTime) !== toMs(first.deviceTime)) {
-      break;
-    }
-    if (nextState(state, tied.kind) !== null) {
-      ordered.copyWithin(index + 1, index, at);
-      ordered[index] = tied;
-      return tied;
-    }
-  }
-  return first;
 }
