@@ -16,6 +16,7 @@ export type Script = keyof typeof FONTS;
 export type Weight = keyof typeof FONTS.latin;
 
 const VARIANTS = {
+  hero: { size: 48, weight: 'bold' },
   display: { size: 28, weight: 'bold' },
   title: { size: 20, weight: 'bold' },
   heading: { size: 15, weight: 'bold' },

@@ -18,9 +18,11 @@ export type TabParams = {
 
 export type StackParams = {
   SignIn: undefined;
+  Code: { email: string };
   NoProfile: undefined;
   Privacy: undefined;
-  Permissions: undefined;
+  /** Leads on to that punch, or with none to Enrollment. */
+  Permissions: { punch: PunchKind } | undefined;
   Enrollment: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Punch: { kind: PunchKind };

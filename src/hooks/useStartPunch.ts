@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { PunchKind } from '@lerem/core/attendance/model';
+import type { ShiftStatus } from '@lerem/core/attendance/status';
+import { useProfile } from './useProfile';
+import { useDevice } from './useRuntime';
+
+/** Opens a punch, or whatever has to come before it. */
+export function useStartPunch(status: ShiftStatus | undefined) {
+  const navigation = useNavigation();
+  const { permissions } = useDevice();
+  const { faceEnrolled } = useProfile();
+  const [askingWhen, setAskingWhen] = useState(false);
+  const forgotten = status?.state !== 'off' && status?.forgotten;
+
+  async function open(kind: PunchKind) {
+    const statuses = await Promise.all([
+      permissions.check('camera'),
+      permissions.check('location'),
+    ]);
+    if (!faceEnrolled) {
+      navigation.navigate('Privacy');
+    } else if (statuses.includes('denied')) {
+      navigation.navigate('Permissions', { punch: kind });
+    } else {
+      navigation.navigate('Punch', { kind });
+    }
+  }
+
+  function clockOutNow() {
+    setAskingWhen(false);
+    void open('out');
+  }
+
+  return {
+    start: (kind: PunchKind) =>
+      kind === 'out' && forgotten ? setAskingWhen(true) : open(kind),
+    forgottenSheet: {
+      visible: askingWhen,
+      onClose: () => setAskingWhen(false),
+      onClockOutNow: forgotten ? clockOutNow : undefined,
+    },
+  };
+}

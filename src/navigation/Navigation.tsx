@@ -1,0 +1,35 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { ToastProvider } from '../components/feedback/ToastProvider';
+import { Appearance } from '../components/layout/Appearance';
+import { usePreferences } from '../hooks/usePreferences';
+import { useSession } from '../hooks/useSession';
+import { THEMES } from '../themes/themes';
+import { Screens } from './Screens';
+
+/** Enrollment lies over the tabs, so a broken camera never locks anyone out. */
+const FIRST_RUN = { index: 1, routes: [{ name: 'Tabs' }, { name: 'Privacy' }] };
+
+export function Navigation() {
+  const session = useSession();
+  const { theme, rightToLeft } = usePreferences();
+  const profile = session.status === 'signed_in' ? session.profile : null;
+  const appearance = {
+    theme: THEMES[theme],
+    direction: rightToLeft ? 'rtl' : 'ltr',
+  } as const;
+  return (
+    <Appearance {...appearance}>
+      <ToastProvider>
+        <NavigationContainer
+          // No screen outlives the person whom it was opened for.
+          key={profile?.id ?? session.status}
+          {...appearance}
+          initialState={profile?.faceEnrolled === false ? FIRST_RUN : undefined}
+          documentTitle={{ enabled: false }}
+        >
+          <Screens status={session.status} />
+        </NavigationContainer>
+      </ToastProvider>
+    </Appearance>
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../components/buttons/Touchable';
+import { Mark } from '../components/icons/Mark';
+import { Text } from '../components/text/Text';
+import { useRightToLeft } from '../hooks/useRightToLeft';
+import { useStartPunch } from '../hooks/useStartPunch';
+import { useTheme } from '../hooks/useTheme';
+import { useToday } from '../hooks/useToday';
+import { ForgottenClockOutSheet } from '../screens/punch/ForgottenClockOutSheet';
+import { TAB_BAR_OVERHANG } from '../themes/metrics';
+
+export function RoundPunchButton() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const rightToLeft = useRightToLeft();
+  const status = useToday().data?.status;
+  const { start, forgottenSheet } = useStartPunch(status);
+
+  // A fresh install offers no punch until it has learnt its state.
+  if (!status) {
+    return (
+      <View style={[styles.disc, { backgroundColor: colors.card }]}>
+        <Mark size={28} />
+      </View>
+    );
+  }
+  const kind = status.state === 'off' ? 'in' : 'out';
+  return (
+    <>
+      <Touchable
+        accessibilityHint={t(`punchKind.${kind}`)}
+        onPress={() => start(kind)}
+        style={[
+          styles.disc,
+          {
+            backgroundColor:
+              kind === 'in' ? colors.primary : colors.neutralFill,
+          },
+        ]}
+      >
+        <View style={[styles.ring, { borderColor: colors.onFill }]} />
+        <Text
+          variant={rightToLeft ? 'caption' : 'heading'}
+          weight="bold"
+          tone="onFill"
+          maxFontSizeMultiplier={1}
+        >
+          {t(`tabs.${kind}`)}
+        </Text>
+      </Touchable>
+      <ForgottenClockOutSheet {...forgottenSheet} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    width: TAB_BAR_OVERHANG * 2,
+    height: TAB_BAR_OVERHANG * 2,
+    borderRadius: TAB_BAR_OVERHANG,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  ring: {
+    position: 'absolute',
+    inset: 3,
+    borderRadius: TAB_BAR_OVERHANG,
+    borderWidth: 2,
+  },
+});

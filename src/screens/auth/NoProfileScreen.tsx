@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { Headline } from '../../components/text/Headline';
+import { useBusy } from '../../hooks/useBusy';
+import { useRightToLeft } from '../../hooks/useRightToLeft';
+import { useSession } from '../../hooks/useSession';
+import { useToast } from '../../hooks/useToast';
+import { isolate } from '../../i18n/bidi';
+import { Entrance } from './Entrance';
+
+export function NoProfileScreen() {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const session = useSession();
+  const rightToLeft = useRightToLeft();
+  const email = isolate(
+    session.status === 'no_profile' ? session.email : '',
+    rightToLeft,
+  );
+
+  const [check, busy] = useBusy(async () => {
+    const failure = await session.checkProfile();
+    if (failure) {
+      toast.failure(failure);
+    }
+  });
+
+  return (
+    <Entrance>
+      <Headline
+        title={t('errors.no_profile')}
+        body={t('noProfile.body', { email })}
+      />
+      <Button label={t('noProfile.check')} busy={busy} onPress={check} />
+      <Button
+        variant="outline"
+        label={t('noProfile.otherEmail')}
+        onPress={session.signOut}
+      />
+    </Entrance>
+  );
+}

@@ -1,0 +1,56 @@
+import Camera from 'lucide-react-native/icons/camera';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/buttons/Button';
+import { FaceCamera } from '../../components/camera/FaceCamera';
+import { Page } from '../../components/layout/Page';
+import { Screen } from '../../components/layout/Screen';
+import { usePunch } from '../../hooks/usePunch';
+import type { ScreenProps } from '../../types/navigation';
+import { PunchChecks } from './PunchChecks';
+import { PunchConfirmation } from './PunchConfirmation';
+import { RefusalSheet } from './RefusalSheet';
+
+export function PunchScreen({ navigation, route }: ScreenProps<'Punch'>) {
+  const { kind } = route.params;
+  const { t } = useTranslation();
+  const { state, camera, canCapture, capture, retry } = usePunch(kind);
+  const checking = state.step === 'checking';
+  const title = t(`punchKind.${kind}`);
+
+  if (state.step === 'done') {
+    return (
+      <Screen
+        title={title}
+        exit="close"
+        footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+      >
+        <Page>
+          <PunchConfirmation punch={state.punch} place={state.place} />
+        </Page>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      exit="close"
+      footer={
+        <Button
+          icon={Camera}
+          label={t('camera.takePhoto')}
+          busy={checking}
+          disabled={!canCapture && !checking}
+          onPress={capture}
+        />
+      }
+    >
+      <Page>
+        <FaceCamera camera={camera} />
+        {state.step !== 'refused' && <PunchChecks state={state} />}
+      </Page>
+      {state.step === 'refused' && (
+        <RefusalSheet kind={kind} refusal={state.refusal} onRetry={retry} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PunchKind } from '@lerem/core/attendance/model';
+import { toIso } from '@lerem/core/time/units';
+import { Button } from '../../components/buttons/Button';
+import { TextButton } from '../../components/buttons/TextButton';
+import { Emblem } from '../../components/icons/Emblem';
+import { Sheet } from '../../components/sheets/Sheet';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useFormat } from '../../hooks/useFormat';
+import { useDevice } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../types/navigation';
+import type { PunchRefusal } from '../../types/punch';
+import { ForgottenClockOutForm } from './ForgottenClockOutForm';
+import { OutsideSiteDrawing } from './OutsideSiteDrawing';
+import { explainRefusal, REFUSAL_LOOKS } from './refusals';
+
+interface Props {
+  kind: PunchKind;
+  refusal: PunchRefusal;
+  onRetry(): void;
+}
+
+/** Says why a punch was refused, and always leaves a way on. */
+export function RefusalSheet({ kind, refusal, onRetry }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation<ScreenProps<'Punch'>['navigation']>();
+  const { clock, permissions } = useDevice();
+  const status = useToday().data?.status;
+  const [forgot, setForgot] = useState(false);
+  const { icon, settings } = REFUSAL_LOOKS[refusal.reason];
+  const title = t(`refusal.${refusal.reason}.title`);
+  const body = explainRefusal(refusal, format);
+  useAnnouncement(format.list([title, body]));
+
+  function askManager() {
+    const now = clock.now();
+    // A night shift's punches belong to the day on which it began.
+    const date =
+      status && status.state !== 'off' ? status.in.date : format.dateOf(now);
+    navigation.replace('Correction', { date, add: { kind, time: toIso(now) } });
+  }
+
+  // The same sheet changes its content: iOS cannot open one while another closes.
+  if (forgot) {
+    return (
+      <Sheet
+        visible
+        onClose={() => setForgot(false)}
+        title={t('forgotten.title')}
+        body={t('forgotten.body')}
+      >
+        <ForgottenClockOutForm onSent={navigation.goBack} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet
+      visible
+      onClose={navigation.goBack}
+      title={title}
+      body={body}
+      picture={
+        refusal.reason === 'outside_site' ? (
+          <OutsideSiteDrawing {...refusal} />
+        ) : (
+          <Emblem icon={icon} tone="bad" />
+        )
+      }
+    >
+      {refusal.reason === 'wrong_state' ? (
+        <Button label={t('common.done')} onPress={navigation.goBack} />
+      ) : (
+        <>
+          {settings && (
+            <Button
+              label={t('common.openSettings')}
+              onPress={() => permissions.openSettings(settings)}
+            />
+          )}
+          <Button
+            variant={settings ? 'outline' : 'primary'}
+            label={t('common.retry')}
+            onPress={onRetry}
+          />
+          <Button
+            variant="outline"
+            label={t('refusal.askManager')}
+            onPress={askManager}
+          />
+          {kind === 'out' && (
+            <TextButton
+              label={t('forgotten.open')}
+              onPress={() => setForgot(true)}
+            />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { Text } from '../../components/text/Text';
+import { useDayProgress } from '../../hooks/useDayProgress';
+import { useFormat } from '../../hooks/useFormat';
+import { useTheme } from '../../hooks/useTheme';
+import type { TodayView } from '../../types/attendance';
+import { STATE_TONES } from './state-tones';
+
+const SIZE = 180;
+const STROKE = 11;
+const CIRCLE = {
+  cx: SIZE / 2,
+  cy: SIZE / 2,
+  r: (SIZE - STROKE) / 2,
+  strokeWidth: STROKE,
+  fill: 'none',
+};
+const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;
+/** The ring grows with the text, until it fills the narrowest phone. */
+const MAX_SCALE = 1.5;
+
+export function ProgressRing({ today }: { today: TodayView }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useTheme();
+  const size =
+    SIZE * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_SCALE);
+  const { worked, due } = useDayProgress(today);
+  const { state } = today.status;
+  const share = worked / Math.max(worked, due, 1);
+  return (
+    <View accessible style={[styles.ring, { width: size, height: size }]}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
+          <Circle {...CIRCLE} stroke={colors.input} />
+          {(worked > 0 || state !== 'off') && (
+            <Circle
+              {...CIRCLE}
+              stroke={
+                state === 'on_break' ? colors.notification : colors.primary
+              }
+              strokeLinecap="round"
+              strokeDasharray={[
+                Math.max(1, share * CIRCUMFERENCE),
+                CIRCUMFERENCE,
+              ]}
+              transform={`rotate(-90 ${CIRCLE.cx} ${CIRCLE.cy})`}
+            />
+          )}
+        </Svg>
+      </View>
+      <Text
+        variant="small"
+        weight="medium"
+        tone={STATE_TONES[state]}
+        maxFontSizeMultiplier={MAX_SCALE}
+      >
+        {t(`shiftState.${state}`)}
+      </Text>
+      <Text variant="display" maxFontSizeMultiplier={MAX_SCALE}>
+        {format.duration(worked)}
+      </Text>
+      <Text variant="small" tone="muted" maxFontSizeMultiplier={MAX_SCALE}>
+        {due > 0
+          ? t('today.of', { duration: format.shortDuration(due) })
+          : t('today.worked')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,60 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import Coffee from 'lucide-react-native/icons/coffee';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import { useTranslation } from 'react-i18next';
+import type { PunchKind } from '@lerem/core/attendance/model';
+import type { ShiftStatus } from '@lerem/core/attendance/status';
+import { Button } from '../../components/buttons/Button';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { Notice } from '../../components/feedback/Notice';
+import { useProfile } from '../../hooks/useProfile';
+import { useStartPunch } from '../../hooks/useStartPunch';
+import { ForgottenClockOutSheet } from '../punch/ForgottenClockOutSheet';
+import { RejectedInNotice } from './RejectedInNotice';
+
+/** The punches that the present state allows. */
+export function PunchActions({ status }: { status: ShiftStatus }) {
+  const { t } = useTranslation();
+  const { faceEnrolled } = useProfile();
+  const { start, forgottenSheet } = useStartPunch(status);
+  const punch = (kind: PunchKind) => ({
+    label: t(`punchKind.${kind}`),
+    onPress: () => start(kind),
+  });
+
+  if (!faceEnrolled) {
+    return (
+      <Button {...punch('in')} icon={ScanFace} label={t('today.enroll')} />
+    );
+  }
+  if (status.state === 'off') {
+    return (
+      <>
+        {status.voidedIn && <RejectedInNotice punch={status.voidedIn} />}
+        <Button {...punch('in')} />
+      </>
+    );
+  }
+  const onBreak = status.state === 'on_break';
+  return (
+    <>
+      {status.forgotten && (
+        <Notice
+          icon={ClockAlert}
+          tone="waiting"
+          title={t('forgotten.noticeTitle')}
+          body={t('forgotten.noticeBody')}
+        />
+      )}
+      <ButtonRow>
+        {onBreak ? (
+          <Button {...punch('break_end')} />
+        ) : (
+          <Button {...punch('break_start')} variant="outline" icon={Coffee} />
+        )}
+        <Button {...punch('out')} variant={onBreak ? 'outline' : 'neutral'} />
+      </ButtonRow>
+      <ForgottenClockOutSheet {...forgottenSheet} />
+    </>
+  );
+}

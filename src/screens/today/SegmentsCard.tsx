@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import type { Day } from '@lerem/core/attendance/model';
+import { Card } from '../../components/cards/Card';
+import { Text } from '../../components/text/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { SegmentLine } from './SegmentLine';
+
+export function SegmentsCard({ day, isToday }: { day: Day; isToday: boolean }) {
+  const format = useFormat();
+  const navigation = useNavigation();
+  if (day.segments.length === 0) {
+    return null;
+  }
+  return (
+    <Card
+      onPress={() => navigation.navigate('Day', { date: day.date })}
+      style={styles.card}
+    >
+      {!isToday && (
+        <Text variant="small" tone="muted">
+          {format.weekdayDate(day.date)}
+        </Text>
+      )}
+      {day.segments.map(segment => (
+        <SegmentLine key={segment.inPunchId} segment={segment} day={day} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 6 } });

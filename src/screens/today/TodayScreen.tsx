@@ -1,0 +1,55 @@
+import { LastUpdated } from '../../components/feedback/LastUpdated';
+import { Unloaded } from '../../components/feedback/Unloaded';
+import { Page } from '../../components/layout/Page';
+import { Screen } from '../../components/layout/Screen';
+import { usePullToRefresh } from '../../components/layout/usePullToRefresh';
+import { useToday } from '../../hooks/useToday';
+import { BellButton } from './BellButton';
+import { ForgotLink } from './ForgotLink';
+import { Greeting } from './Greeting';
+import { PlanCard } from './PlanCard';
+import { ProgressRing } from './ProgressRing';
+import { PunchActions } from './PunchActions';
+import { SegmentsCard } from './SegmentsCard';
+import { SharingLine } from './SharingLine';
+import { SyncBadge } from './SyncBadge';
+import { Tiles } from './Tiles';
+
+export function TodayScreen() {
+  const remote = useToday();
+  const today = remote.data;
+  return (
+    <Screen
+      title={<Greeting status={today?.status} />}
+      actions={
+        <>
+          <SyncBadge />
+          <BellButton />
+        </>
+      }
+    >
+      <Page refreshControl={usePullToRefresh(remote)}>
+        {today ? (
+          <>
+            <ProgressRing today={today} />
+            <SharingLine />
+            <PunchActions status={today.status} />
+            <PlanCard calendar={today.calendar} />
+            {today.days.map(day => (
+              <SegmentsCard
+                key={day.date}
+                day={day}
+                isToday={day.date === today.date}
+              />
+            ))}
+          </>
+        ) : (
+          <Unloaded remote={remote} />
+        )}
+        <Tiles />
+        {today && today.status.state !== 'off' && <ForgotLink />}
+        {today && <LastUpdated remote={remote} />}
+      </Page>
+    </Screen>
+  );
+}
