@@ -17,6 +17,8 @@ declare
 begin
   if char_length(tidied) not between 1 and 120 then
     raise exception 'The name of % must have 1 to 120 characters.', what;
+  elsif tidied ~ '\?\?|\ufffd' then
+    raise exception 'The name "%" has lost its letters. Save the sheet as CSV UTF-8, not plain CSV.', tidied;
   end if;
   return tidied;
 end $$;

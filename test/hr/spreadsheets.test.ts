@@ -124,6 +124,15 @@ describe('a file of employees', () => {
     ]);
   });
 
+  it('is refused when saving it lost the Arabic letters', async () => {
+    await expect(
+      load(
+        'employee_file',
+        'name,email,timezone\n??? ????,omar@acme.example,UTC\n',
+      ),
+    ).rejects.toThrow(/Row 2: .* CSV UTF-8/);
+  });
+
   it('may not hold one address twice', async () => {
     await expect(
       load(
