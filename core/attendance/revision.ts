@@ -1,7 +1,7 @@
 import { DAY, HOUR, toMs } from '../time/units';
 import { deriveDays } from './days';
 import type { Day, Punch } from './model';
-import { isUnapproved } from './standing';
+import { standingOf } from './standing';
 import {
   privateStretches,
   stateChanges,
@@ -98,7 +98,7 @@ export function changedDays(
 
 /**
  * The times from which pairing owes nothing to earlier punches: each `in` that
- * pairs in any state and shares its instant with no punch, and history's ends.
+ * earns and shares its instant with no punch, and history's ends.
  */
 function freshStarts({ punches, hasEarlier, hasLater }: PunchWindow): number[] {
   const times = punches.map(punch => toMs(punch.deviceTime));
@@ -106,8 +106,8 @@ function freshStarts({ punches, hasEarlier, hasLater }: PunchWindow): number[] {
     const punch = punches[index] as Punch;
     const previous = times[index - 1] ?? (hasEarlier ? time : -Infinity);
     const next = times[index + 1] ?? (hasLater ? time : Infinity);
-    const pairs = !punch.withdrawn && !isUnapproved(punch);
-    return punch.kind === 'in' && pairs && previous < time && time < next;
+    const earns = standingOf(punch) === 'earning';
+    return punch.kind === 'in' && earns && previous < time && time < next;
   });
   return [
     ...(hasEarlier ? [] : [-Infinity]),
