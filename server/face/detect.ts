@@ -6,18 +6,23 @@ const CANVAS = { width: 320, height: 240 };
 const MIN_CONFIDENCE = 0.65;
 const MAX_OVERLAP = 0.3;
 
+/** The photo at the size that the detector looks at. */
+export function toPreview(pixels: Pixels): Promise<Pixels> {
+  return toPixels(
+    fromPixels(pixels).resize({ ...CANVAS, fit: 'inside', kernel: 'linear' }),
+  );
+}
+
 /** The faces in a photo, largest first. */
 export async function detectFaces(
   models: Models,
   pixels: Pixels,
+  preview: Pixels,
 ): Promise<Box[]> {
   const { width, height } = pixels;
   const scale = Math.min(CANVAS.width / width, CANVAS.height / height);
-  const small = await toPixels(
-    fromPixels(pixels).resize({ ...CANVAS, fit: 'inside' }),
-  );
   const outputs = await models.detect.run({
-    input: colourTensor(small, CANVAS),
+    input: colourTensor(preview, CANVAS),
   });
   const scores = outputOf(outputs, 'scores');
   const corners = outputOf(outputs, 'boxes');

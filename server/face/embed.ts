@@ -1,8 +1,9 @@
 import { Tensor } from 'onnxruntime-node';
-import { centre, fitSimilarity, warp, type Box } from './geometry';
+import { centre, fitSimilarity, type Box } from './geometry';
 import type { Embedding } from './matcher';
 import { colourTensor, outputOf, type Models } from './models';
-import { fromPixels, type Pixels } from './photo';
+import type { Pixels } from './photo';
+import { resize, toGrey, warp } from './resample';
 
 const LANDMARK_PX = 64;
 const ALIGNED_PX = 112;
@@ -23,14 +24,9 @@ export interface Face {
 }
 
 async function align(models: Models, pixels: Pixels, box: Box) {
-  const grey = await fromPixels(pixels)
-    .extract(box)
-    .resize(LANDMARK_PX, LANDMARK_PX, { fit: 'fill' })
-    .greyscale()
-    .raw()
-    .toBuffer();
+  const crop = resize(pixels, { width: LANDMARK_PX, height: LANDMARK_PX }, box);
   const input = new Tensor(
-    new Float32Array(grey).map(byte => byte / 256),
+    toGrey(crop).map(level => level / 256),
     [1, 1, LANDMARK_PX, LANDMARK_PX],
   );
   const fractions = outputOf(await models.landmark.run({ input }), 'output');

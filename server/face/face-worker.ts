@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@lerem/core/api/errors';
 import { workerData } from 'piscina';
 import { ApiError } from '../http/api-error';
-import { loadModels } from './models';
+import { loadModels, type Models } from './models';
 import { readEnrollment, readPunch } from './pipeline';
 
 /** An error loses its class between threads, so a refusal travels as data. */
@@ -19,9 +19,20 @@ async function outcomeOf<T>(work: Promise<T>): Promise<Outcome<T>> {
   }
 }
 
-const models = await loadModels((workerData as { modelDir: string }).modelDir);
+const { modelDir } = workerData as { modelDir: string };
+let loaded: Promise<Models> | undefined;
 
-export const ready = () => true;
-export const enrollment = (photo: Uint8Array) =>
-  outcomeOf(readEnrollment(models, photo));
-export const punch = (photo: Uint8Array) => outcomeOf(readPunch(models, photo));
+// Loaded inside a task, so that bad weights fail that task and not the thread.
+const models = () => (loaded ??= loadModels(modelDir));
+
+export async function ready(): Promise<void> {
+  await models();
+}
+
+export async function enrollment(photo: Uint8Array) {
+  return outcomeOf(readEnrollment(await models(), photo));
+}
+
+export async function punch(photo: Uint8Array) {
+  return outcomeOf(readPunch(await models(), photo));
+}

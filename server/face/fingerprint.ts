@@ -1,4 +1,5 @@
 import type { Pixels } from './photo';
+import { resize, toGrey } from './resample';
 
 const GRID = 16;
 
@@ -12,28 +13,9 @@ const CELL_TOLERANCE = 2;
 export const BRIGHTNESS_TOLERANCE = 1;
 
 /** The mean brightness of each cell of a coarse grid over the picture. */
-export function fingerprintOf({ data, width, height }: Pixels): Uint8Array {
-  return Uint8Array.from({ length: GRID * GRID }, (_, cell) => {
-    const left = ((cell % GRID) * width) / GRID;
-    const top = (Math.floor(cell / GRID) * height) / GRID;
-    const right = left + width / GRID;
-    const bottom = top + height / GRID;
-    let sum = 0;
-    // A pixel on a cell's border counts by its share, so size does not matter.
-    for (let y = Math.floor(top); y < bottom; y++) {
-      const rowShare = Math.min(y + 1, bottom) - Math.max(y, top);
-      for (let x = Math.floor(left); x < right; x++) {
-        const share = rowShare * (Math.min(x + 1, right) - Math.max(x, left));
-        const at = (y * width + x) * 3;
-        sum +=
-          share *
-          (0.299 * (data[at] ?? 0) +
-            0.587 * (data[at + 1] ?? 0) +
-            0.114 * (data[at + 2] ?? 0));
-      }
-    }
-    return Math.round((sum * GRID * GRID) / (width * height));
-  });
+export function fingerprintOf(pixels: Pixels): Uint8Array {
+  const cells = toGrey(resize(pixels, { width: GRID, height: GRID }));
+  return Uint8Array.from(cells, Math.round);
 }
 
 /** One number by which a store can index fingerprints. */

@@ -1,5 +1,3 @@
-import type { Pixels } from './photo';
-
 export interface Point {
   x: number;
   y: number;
@@ -63,7 +61,7 @@ export function fitSimilarity(pairs: { from: Point; to: Point }[]): Similarity {
   };
 }
 
-function invert(forward: Similarity): Similarity {
+export function invert(forward: Similarity): Similarity {
   const squaredScale = forward.a ** 2 + forward.b ** 2;
   const a = forward.a / squaredScale;
   const b = -forward.b / squaredScale;
@@ -73,37 +71,4 @@ function invert(forward: Similarity): Similarity {
     dx: b * forward.dy - a * forward.dx,
     dy: -b * forward.dx - a * forward.dy,
   };
-}
-
-/** Transforms a photo bilinearly onto a black square. */
-export function warp(
-  { data, width, height }: Pixels,
-  transform: Similarity,
-  size: number,
-): Pixels {
-  const { a, b, dx, dy } = invert(transform);
-  const byteAt = (x: number, y: number, channel: number) =>
-    x < 0 || y < 0 || x >= width || y >= height
-      ? 0
-      : (data[(y * width + x) * 3 + channel] ?? 0);
-  const warped = new Uint8Array(size * size * 3);
-  for (let row = 0; row < size; row++) {
-    for (let column = 0; column < size; column++) {
-      const exactX = a * column - b * row + dx;
-      const exactY = b * column + a * row + dy;
-      const x = Math.floor(exactX);
-      const y = Math.floor(exactY);
-      const right = exactX - x;
-      const below = exactY - y;
-      for (let channel = 0; channel < 3; channel++) {
-        warped[(row * size + column) * 3 + channel] = Math.round(
-          byteAt(x, y, channel) * (1 - right) * (1 - below) +
-            byteAt(x + 1, y, channel) * right * (1 - below) +
-            byteAt(x, y + 1, channel) * (1 - right) * below +
-            byteAt(x + 1, y + 1, channel) * right * below,
-        );
-      }
-    }
-  }
-  return { data: warped, width: size, height: size };
 }

@@ -2,13 +2,13 @@ import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { modelFiles } from './model-files';
 import type { Pixels } from './photo';
 
-export interface Models {
-  detect: InferenceSession;
-  landmark: InferenceSession;
-  feature: InferenceSession;
+export interface Model {
+  run(feeds: { input: Tensor }): Promise<InferenceSession.ReturnType>;
 }
 
-export function loadModel(file: string): Promise<InferenceSession> {
+export type Models = Record<'detect' | 'landmark' | 'feature', Model>;
+
+export function loadModel(file: string): Promise<Model> {
   // The default of one thread for each core costs four times the CPU.
   return InferenceSession.create(file, {
     intraOpNumThreads: 1,
@@ -33,14 +33,16 @@ export function colourTensor(
   pixels: Pixels,
   { width, height }: { width: number; height: number } = pixels,
 ): Tensor {
-  const planes = new Float32Array(3 * width * height).fill(-127 / 128);
-  let source = 0;
+  const { data } = pixels;
+  const plane = width * height;
+  const planes = new Float32Array(3 * plane).fill(-127 / 128);
+  let read = 0;
   for (let y = 0; y < pixels.height; y++) {
-    for (let x = 0; x < pixels.width; x++) {
-      for (let channel = 0; channel < 3; channel++) {
-        planes[(channel * height + y) * width + x] =
-          ((pixels.data[source++] ?? 0) - 127) / 128;
-      }
+    const rowEnd = y * width + pixels.width;
+    for (let at = y * width; at < rowEnd; at++) {
+      planes[at] = ((data[read++] ?? 0) - 127) / 128;
+      planes[at + plane] = ((data[read++] ?? 0) - 127) / 128;
+      planes[at + 2 * plane] = ((data[read++] ?? 0) - 127) / 128;
     }
   }
   return new Tensor(planes, [1, 3, height, width]);

@@ -4,6 +4,7 @@ import { Piscina } from 'piscina';
 // the workers.
 import 'sharp';
 import { ApiError } from '../http/api-error';
+import { createGate } from '../http/gate';
 import type { Outcome } from './face-worker';
 import type { FaceMatcher } from './matcher';
 import { DEFAULT_MODEL_DIR, hashModels } from './model-files';
@@ -13,7 +14,6 @@ const DEFAULT_WORKERS = Math.min(2, availableParallelism());
 
 /** About a second of work. Past that, a phone is better off trying later. */
 const MAX_PHOTOS_PER_WORKER = 32;
-const MAX_BYTES_PER_WORKER = 12 * 2 ** 20;
 
 export async function createOnnxMatcher({
   workers = DEFAULT_WORKERS,
@@ -25,36 +25,38 @@ export async function createOnnxMatcher({
     workerData: { modelDir },
     minThreads: workers,
     maxThreads: workers,
+    stricterFIFO: true,
+    // An idle worker's event loop must run, to free the last photo's memory.
+    atomics: 'disabled',
   });
-  try {
-    await pool.run(null, { name: 'ready' });
-  } catch (error) {
+
+  /** Ending a worker while it is inside a model aborts the process. */
+  async function stopAfter(tasks: Iterable<Promise<unknown>>) {
+    await Promise.allSettled(tasks);
     await pool.destroy();
+  }
+
+  const starts = Array.from({ length: workers }, () =>
+    pool.run(null, { name: 'ready' }),
+  );
+  try {
+    await Promise.all(starts);
+  } catch (error) {
+    await stopAfter(starts);
     throw error;
   }
 
+  const gate = createGate(workers * MAX_PHOTOS_PER_WORKER);
   const accepted = new Set<Promise<unknown>>();
-  let acceptedBytes = 0;
   let closing = false;
 
   async function run<T>(name: string, photo: Uint8Array): Promise<T> {
-    if (
-      closing ||
-      accepted.size >= workers * MAX_PHOTOS_PER_WORKER ||
-      acceptedBytes >= workers * MAX_BYTES_PER_WORKER
-    ) {
-      throw new ApiError(
-        'unavailable',
-        'Face checks are busy. Try again soon.',
-      );
+    if (closing) {
+      throw new ApiError('unavailable', 'The server is stopping.');
     }
-    const task: Promise<Outcome<T>> = pool.run(photo, { name });
+    const task = gate<Outcome<T>>(() => pool.run(photo, { name }));
     accepted.add(task);
-    acceptedBytes += photo.length;
-    const outcome = await task.finally(() => {
-      accepted.delete(task);
-      acceptedBytes -= photo.length;
-    });
+    const outcome = await task.finally(() => accepted.delete(task));
     if ('refusal' in outcome) {
       throw new ApiError(outcome.refusal.code, outcome.refusal.message);
     }
@@ -67,9 +69,7 @@ export async function createOnnxMatcher({
     readPunch: photo => run('punch', photo),
     async close() {
       closing = true;
-      // Ending a worker in the middle of an inference aborts the process.
-      await Promise.allSettled(accepted);
-      await pool.destroy();
+      await stopAfter(accepted);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '../http/api-error';
-import { detectFaces } from './detect';
+import { detectFaces, toPreview } from './detect';
 import { embedFace } from './embed';
 import { fingerprintOf } from './fingerprint';
 import { area } from './geometry';
@@ -26,8 +26,8 @@ const RIVAL_AREA = 0.4;
 const REFERENCE_QUALITY = 92;
 const PUNCH_QUALITY = 70;
 
-async function largestFace(models: Models, pixels: Pixels) {
-  const [box, next] = await detectFaces(models, pixels);
+async function largestFace(models: Models, pixels: Pixels, preview: Pixels) {
+  const [box, next] = await detectFaces(models, pixels, preview);
   if (!box) {
     return null;
   }
@@ -43,13 +43,14 @@ export async function readPunch(
   bytes: Uint8Array,
 ): Promise<Reading<Embedding | null>> {
   const pixels = await decodePhoto(bytes, PHOTO_EDGE_PX);
-  const face = await largestFace(models, pixels);
+  const preview = await toPreview(pixels);
+  const face = await largestFace(models, pixels, preview);
   return {
     embedding:
       face && face.strength >= MIN_PUNCH_STRENGTH ? face.embedding : null,
     photo: {
       jpeg: await toJpeg(pixels, PUNCH_QUALITY),
-      fingerprint: fingerprintOf(pixels),
+      fingerprint: fingerprintOf(preview),
     },
   };
 }
@@ -59,10 +60,11 @@ export async function readEnrollment(
   bytes: Uint8Array,
 ): Promise<Reading> {
   const pixels = await decodePhoto(bytes, PHOTO_EDGE_PX);
-  let best = await largestFace(models, pixels);
+  const preview = await toPreview(pixels);
+  let best = await largestFace(models, pixels, preview);
   for (const degrees of [90, 180, 270]) {
     const turned = await toPixels(fromPixels(pixels).rotate(degrees));
-    const face = await largestFace(models, turned);
+    const face = await largestFace(models, turned, await toPreview(turned));
     if (face && face.strength > (best?.strength ?? 0)) {
       best = face;
     }
@@ -77,7 +79,7 @@ export async function readEnrollment(
     embedding: best.embedding,
     photo: {
       jpeg: await toJpeg(best.pixels, REFERENCE_QUALITY),
-      fingerprint: fingerprintOf(pixels),
+      fingerprint: fingerprintOf(preview),
     },
   };
 }
