@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
+import { i18n } from '../../src/i18n/i18n';
 import { browserDevice } from './device/browser-device';
 import { installRadio } from './device/network';
 import { deliverScheduledNotices } from './device/notifier';
@@ -12,6 +13,9 @@ import { surroundings } from './this-phone';
 const direction = browserDevice.locale.isRightToLeft() ? 'rtl' : 'ltr';
 
 document.dir = direction;
+i18n.on('languageChanged', language => {
+  document.documentElement.lang = language;
+});
 scaleText(surroundings.get().textScale);
 installRadio();
 deliverScheduledNotices();

@@ -46,7 +46,12 @@ export const viteConfig = {
     target: 'esnext',
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
-    rolldownOptions: { input: here('phone.html'), moduleTypes },
+    rolldownOptions: {
+      input: here('phone.html'),
+      moduleTypes,
+      // Libraries mark files 'use client', which means nothing here.
+      checks: { moduleLevelDirective: false },
+    },
   },
 } satisfies InlineConfig;
 

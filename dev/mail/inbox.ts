@@ -25,6 +25,7 @@ export interface Inbox {
   messagesTo(email: string): Mail[];
   /** The newest code for an address that no earlier call has returned or passed over. */
   waitForCode(email: string): Promise<string>;
+  onMail(listener: () => void): void;
   stop(): Promise<void>;
   /** Listens again after `stop`, with the messages kept. */
   restart(): Promise<void>;
@@ -63,6 +64,7 @@ export async function startInbox(): Promise<Inbox> {
         });
       }
     },
+    onMail: listener => arrivals.on('mail', listener),
     stop: () => new Promise(resolve => server.close(resolve)),
     async restart() {
       server = await listen(port, receive);

@@ -109,7 +109,7 @@ export async function startCompany({ browser, appFolder, assertEqual }: Stage) {
 
     /** A fresh install on site with everything allowed, signed in unless told otherwise. */
     async open(
-      holder: Pick<Employee, 'id' | 'email' | 'portrait'> | null,
+      holder: Pick<Employee, 'email' | 'portrait'> | null,
       options: PhoneOptions = {},
     ): Promise<Phone> {
       const phone = await openPhone(

@@ -3,6 +3,7 @@ import type { Locator, Page } from 'playwright-core';
 export type Words = string | RegExp;
 
 const DIRECTION_MARKS = '[\\u200e\\u200f\\u2066-\\u2069]*';
+const TAB_BEHIND = '[aria-hidden=true][style*="z-index: -1"]';
 const CONTROL_ROLES = [
   'button',
   'tab',
@@ -28,7 +29,10 @@ function pattern(words: Words, whole: boolean): RegExp {
 
 /** Finds what is on the screen, leaving out the screens and tabs behind it. */
 export function locators(page: Page) {
-  const shown = (locator: Locator) => locator.filter({ visible: true });
+  const shown = (locator: Locator) =>
+    locator
+      .filter({ visible: true })
+      .and(page.locator(`:not(${TAB_BEHIND} *)`));
   const control = (name: Words, whole = false) =>
     shown(
       CONTROL_ROLES.map(role =>

@@ -34,7 +34,7 @@ const SAFE_AREA = { top: 24, bottom: 16 };
 
 export async function openPhone(
   { browser, origin, world, assertEqual }: Stage,
-  holder: { id: string; email: string } | null,
+  holder: { email: string } | null,
   {
     language = 'en',
     theme = 'dark',
@@ -51,7 +51,12 @@ export async function openPhone(
       ...surroundings,
       permissions: { ...ALLOWED, ...permissions },
     }),
-    ...(await installedState(world, signedIn ? holder : null, language, theme)),
+    ...(await installedState(
+      world,
+      signedIn ? holder?.email : undefined,
+      language,
+      theme,
+    )),
   };
   const context = await browser.newContext({
     baseURL: origin,

@@ -1,0 +1,176 @@
+import { isExcused } from '@lerem/core/schedule/turnout';
+import { addDays } from '@lerem/core/time/dates';
+import { instantInZone } from '@lerem/core/time/zones';
+import { calendarOf, membersOf, todayOf, type Demo, type Member } from './demo';
+import { paperPhoto } from './documents';
+import { paperwork } from './paperwork';
+import { LOGINS, ON_LEAVE } from './people';
+import { TIMEZONE } from './places';
+
+export interface LeaveTypeIds {
+  annual: string;
+  sick: string;
+}
+
+/** Days are counted in the person's own working days: -1 is the last, 1 the next. */
+async function deskOf(demo: Demo, person: Member['person']) {
+  const member = (await membersOf(demo, [person]))[0]!;
+  const calendar = await calendarOf(demo, member);
+  const today = todayOf(demo);
+  const dates = [...new Set(calendar.shifts.map(({ date }) => date))].filter(
+    date => !isExcused(calendar, date),
+  );
+  const day = (offset: number) =>
+    offset < 0
+      ? dates.filter(date => date < today).at(offset)!
+      : dates.filter(date => date > today).at(offset - 1)!;
+  return {
+    ...paperwork(demo, member),
+    day,
+    days: (first: number, last = first) => ({
+      startDate: day(first),
+      endDate: day(last),
+    }),
+    morningOf: (offset: number) =>
+      instantInZone(day(offset), '09:40', TIMEZONE),
+  };
+}
+
+/** Requests that were settled some time ago. The history then leaves their leave free. */
+export async function fileOldRequests(
+  demo: Demo,
+  { annual, sick }: LeaveTypeIds,
+) {
+  const { ask, askLeave, day, days, morningOf } = await deskOf(
+    demo,
+    LOGINS.shilan,
+  );
+  await askLeave(
+    { leaveTypeId: annual, ...days(-22, -21), reason: 'A trip to Rawanduz' },
+    {
+      at: morningOf(-30),
+      status: 'rejected',
+      comment: 'That is stocktaking week. Could you take the week after?',
+    },
+  );
+  await askLeave(
+    { leaveTypeId: annual, ...days(-16, -15), reason: 'A trip to Rawanduz' },
+    { at: morningOf(-28), status: 'approved', comment: 'Enjoy it.' },
+  );
+  await askLeave(
+    { leaveTypeId: annual, ...days(3) },
+    { at: morningOf(-12), status: 'cancelled' },
+  );
+  await askLeave(
+    { leaveTypeId: sick, ...days(-9), halfDay: true, reason: 'Dentist' },
+    {
+      at: morningOf(-10),
+      status: 'approved',
+      photo: await paperPhoto('Citadel Dental Clinic', [
+        'Appointment card',
+        LOGINS.shilan.name,
+        `${day(-9)} at 14:00`,
+      ]),
+    },
+  );
+  await ask(
+    {
+      type: 'equipment',
+      title: 'A second monitor',
+      details: 'For comparing stock sheets.',
+    },
+    {
+      at: morningOf(-25),
+      status: 'rejected',
+      comment: 'The budget is spent. Ask me again next quarter.',
+    },
+  );
+  await ask(
+    { type: 'other', title: 'A parking space' },
+    { at: morningOf(-18), status: 'cancelled' },
+  );
+
+  const karwan = await deskOf(demo, LOGINS.karwan);
+  await karwan.askLeave(
+    { leaveTypeId: annual, ...karwan.days(8, 9) },
+    { at: karwan.morningOf(-8), status: 'approved' },
+  );
+
+  const nazdar = await deskOf(demo, ON_LEAVE);
+  const today = todayOf(demo);
+  await nazdar.askLeave(
+    {
+      leaveTypeId: annual,
+      startDate: addDays(today, -1),
+      endDate: addDays(today, 2),
+    },
+    { at: nazdar.morningOf(-10), status: 'approved' },
+  );
+}
+
+/** Requests that are still news to someone. */
+export async function fileRecentRequests(
+  demo: Demo,
+  { annual, sick }: LeaveTypeIds,
+) {
+  const { ask, askLeave, day, days, morningOf } = await deskOf(
+    demo,
+    LOGINS.shilan,
+  );
+  await ask(
+    {
+      type: 'document',
+      title: 'Employment letter',
+      details: 'In English, for a visa application.',
+    },
+    {
+      at: morningOf(-3),
+      status: 'approved',
+      comment: 'It is ready at the front desk.',
+    },
+  );
+  await askLeave(
+    { leaveTypeId: annual, ...days(7, 9), reason: 'My sister’s wedding' },
+    { at: morningOf(-2) },
+  );
+  await ask(
+    {
+      type: 'expense',
+      title: 'Taxi to the customs office',
+      details: '12,000 IQD, there and back.',
+      forDate: day(-2),
+    },
+    {
+      at: morningOf(-1),
+      photo: await paperPhoto('Citadel Taxi', [
+        day(-2),
+        'Two journeys',
+        'Total 12,000 IQD',
+        'Paid in cash',
+      ]),
+    },
+  );
+
+  const lana = await deskOf(demo, LOGINS.lana);
+  await lana.askLeave(
+    { leaveTypeId: sick, ...lana.days(4, 5), reason: 'A small operation' },
+    {
+      at: lana.morningOf(-1),
+      photo: await paperPhoto('Park Street Clinic', [
+        LOGINS.lana.name,
+        'needs two days of rest',
+        `from ${lana.day(4)}.`,
+      ]),
+    },
+  );
+
+  const omar = await deskOf(demo, LOGINS.omar);
+  await omar.ask(
+    {
+      type: 'face_reenroll',
+      title: 'إعادة تسجيل الوجه',
+      details: 'سأبدأ بارتداء نظارة طبية.',
+    },
+    { at: omar.morningOf(-3) },
+  );
+}
