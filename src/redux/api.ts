@@ -70,7 +70,13 @@ type QueryFn<Arg, Result> = (
 ) => Promise<{ data: Result; meta: object } | { error: Failure }>;
 
 /** A `queryFn` that does any work as the signed-in employee. */
-export function runs<Result, Arg = void>(
+export function runs<Result>(
+  work: (account: Account) => Promise<Result>,
+): QueryFn<void, Result>;
+export function runs<Result, Arg>(
+  work: (account: Account, arg: Arg) => Promise<Result>,
+): QueryFn<Arg, Result>;
+export function runs<Result, Arg>(
   work: (account: Account, arg: Arg) => Promise<Result>,
 ): QueryFn<Arg, Result> {
   return async (arg, { extra }, options) => {
@@ -85,7 +91,15 @@ export function runs<Result, Arg = void>(
 }
 
 /** A `queryFn` that makes one API call, built from the hook's argument. */
-export function calls<E extends Endpoint, Arg = void>(
+export function calls<E extends Endpoint>(
+  endpoint: E,
+  toCall: () => Call<E>,
+): QueryFn<void, Answer<E>>;
+export function calls<E extends Endpoint, Arg>(
+  endpoint: E,
+  toCall: (arg: Arg) => Call<E>,
+): QueryFn<Arg, Answer<E>>;
+export function calls<E extends Endpoint, Arg>(
   endpoint: E,
   toCall: (arg: Arg) => Call<E>,
 ): QueryFn<Arg, Answer<E>> {

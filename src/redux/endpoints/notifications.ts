@@ -7,6 +7,7 @@ import {
 } from '@lerem/core/api/notifications';
 import { toIso } from '@lerem/core/time/units';
 import { api, calls, keptOffline, servicesIn } from '../api';
+import type { RootState } from '../store';
 
 type Page = Answer<typeof listNotifications>;
 
@@ -42,7 +43,7 @@ const readMarksApi = api.injectEndpoints({
 });
 
 interface Lifecycle {
-  dispatch: ThunkDispatch<never, unknown, UnknownAction>;
+  dispatch: ThunkDispatch<RootState, unknown, UnknownAction>;
   extra: unknown;
   queryFulfilled: Promise<unknown>;
 }

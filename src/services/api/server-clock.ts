@@ -25,13 +25,12 @@ export function createServerClock(clock: Clock, storage: KeyValueStore) {
   return {
     latest: () => latest,
 
-    /** The server read its clock at some moment since `sentAt`, a monotonic time. */
+    /** The server read its clock at some moment since the phone's said `sentAt`. */
     note(serverTime: number, sentAt: number): void {
-      const monotonic = clock.monotonic();
       const atMost = clock.now() - serverTime;
-      const atLeast = atMost - (monotonic.ms - sentAt);
+      const atLeast = sentAt - serverTime;
       const aheadMs = atMost < 0 ? atMost : Math.max(0, atLeast);
-      latest = { serverTime, monotonic, aheadMs };
+      latest = { serverTime, monotonic: clock.monotonic(), aheadMs };
       saved.write(latest);
     },
 

@@ -60,7 +60,7 @@ export function createTransport(device: Device, serverClock: ServerClock) {
     }
     const { params, query, body, photoForm, photo } = call as Parts;
     const data = photo ? await toForm(photo, photoForm) : body;
-    const sentAt = clock.monotonic().ms;
+    const sentAt = clock.now();
     const response = await http
       .request<unknown>({
         method: endpoint.method,

@@ -24,7 +24,6 @@ export function startRecorder(
   const timer = createTimer(device.clock);
   let latest: Fix | null = null;
   let last: Sample | null = null;
-  let switchedOff = false;
 
   const sampleOf = (fix: Fix) => ({
     ...roundedPlace(fix),
@@ -41,9 +40,6 @@ export function startRecorder(
     timer.set(POINT_EVERY_MS, onTime);
     if (latest && serverClock.ageOfFix(latest.time) <= STILL_FIX_MS) {
       record(latest);
-    } else if (switchedOff) {
-      // A watch does not always wake when location is switched back on.
-      position.restart();
     }
   }
 
@@ -51,7 +47,6 @@ export function startRecorder(
   const leave = position.join({
     onFix(fix) {
       latest = fix;
-      switchedOff = false;
       events.onFault(null);
       if (isPointDue(last, sampleOf(fix))) {
         record(fix);
@@ -59,7 +54,6 @@ export function startRecorder(
     },
     onFault(fault) {
       latest = null;
-      switchedOff = fault === 'switched_off';
       events.onFault(fault);
     },
   });

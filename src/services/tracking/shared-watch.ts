@@ -49,7 +49,6 @@ export function shareWatch(position: Position, serverClock: ServerClock) {
   }
 
   return {
-    restart,
     join(listener: Listener): Unsubscribe {
       listeners.add(listener);
       restart();

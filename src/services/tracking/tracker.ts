@@ -58,8 +58,6 @@ export function startTracker(
     if (!stopRecorder) {
       status.set('on');
       stopRecorder = startRecorder(employee, { onSample, onFault });
-    } else if (status.get() === 'location_off') {
-      employee.position.restart();
     }
     // Started on every return to the app, in case a battery saver ended it.
     turn(async () => {
