@@ -64,6 +64,15 @@ export function findBalance(
   );
 }
 
+/** One balance for each leave type, from a list that is in order of year. */
+export function nearestOfEachType(balances: Balance[]): Balance[] {
+  return balances.filter(
+    balance =>
+      balance ===
+      balances.find(({ leaveTypeId }) => leaveTypeId === balance.leaveTypeId),
+  );
+}
+
 /** What a new request can draw on: pending days are held. */
 export function availableDays(balance: Balance): number {
   return subtractDays(balance.remainingDays, balance.pendingDays);

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Approval } from '@lerem/core/api/approvals';
+import { useRequestWording } from '../../hooks/useRequestWording';
+import { GAP } from '../../themes/metrics';
+import { Chip } from '../badges/Chip';
+import { StatusCard } from '../cards/StatusCard';
+import { Text } from '../text/Text';
+import { Requester } from './Requester';
+import { STATUS_LOOK } from './status-look';
+
+const DETAIL_SCREENS = {
+  leave: 'LeaveDetail',
+  request: 'RequestDetail',
+} as const;
+
+interface Props {
+  request: Approval;
+  /** A tap opens the request in full. */
+  opens?: boolean;
+}
+
+/** A leave or general request in brief. */
+export function RequestCard({ request, opens }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { title, detail } = useRequestWording(request);
+  const { id, kind, status } = request;
+  const look = STATUS_LOOK[status];
+  const open = () => navigation.navigate(DETAIL_SCREENS[kind], { id });
+
+  return (
+    <StatusCard
+      tone={look.tone}
+      onPress={opens ? open : undefined}
+      style={styles.card}
+    >
+      <Requester request={request} />
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <Text variant="label">{title}</Text>
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        </View>
+        <Chip {...look} label={t(`requestStatus.${status}`)} />
+      </View>
+    </StatusCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: GAP },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: GAP,
+    rowGap: 6,
+  },
+  words: { flexGrow: 1, flexBasis: '52%' },
+});

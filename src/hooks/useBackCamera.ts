@@ -1,0 +1,44 @@
+import { useCallback, useEffect, useState } from 'react';
+import type { CameraHandle } from '../types/device';
+import type { Failure } from '../types/failure';
+import { useFrontCamera } from './useFrontCamera';
+import { usePermission } from './usePermission';
+import { useRuntime } from './useRuntime';
+
+/** Asks for the camera when mounted, and hands it to `take` on each capture. */
+export function useBackCamera(take: (camera: CameraHandle) => Promise<void>) {
+  const { attempt, report } = useRuntime().services;
+  const { status, request, openSettings } = usePermission('camera');
+  const [asked, setAsked] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const camera = useFrontCamera(
+    status === 'granted' && !failure,
+    useCallback(() => setFailure({ code: 'camera_failed' }), []),
+  );
+
+  useEffect(() => {
+    request()
+      .catch(report)
+      .finally(() => setAsked(true));
+  }, [request, report]);
+
+  return {
+    camera: camera.props && { ...camera.props, facing: 'back' as const },
+    ready: camera.ready,
+    refused: asked && status !== 'granted',
+    busy,
+    failure,
+    openSettings: () => openSettings(),
+    retry: () => setFailure(null),
+
+    async capture() {
+      const handle = camera.handle();
+      if (handle) {
+        setBusy(true);
+        setFailure(await attempt(() => take(handle)));
+        setBusy(false);
+      }
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  decision,
+  lacksComment,
+  type Decision,
+} from '@lerem/core/api/decisions';
+import { useRequestActions, type RequestKind } from './useRequestActions';
+import { useToast } from './useToast';
+
+const resolver = zodResolver(
+  decision.refine(value => !lacksComment(value), {
+    path: ['comment'],
+    error: 'comment_required',
+  }),
+);
+
+/** A manager's verdict. The comment outlives a closed sheet and a failed call. */
+export function useDecisionForm(kind: RequestKind, id: string) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { decide, busy } = useRequestActions(kind, id);
+  const [status, setStatus] = useState<Decision['status'] | null>(null);
+  const [done, setDone] = useState(false);
+  const form = useForm({ resolver, defaultValues: { comment: '' } });
+
+  return {
+    control: form.control,
+    /** The verdict that awaits confirming. */
+    status,
+    busy,
+    done,
+    dirty: Boolean(form.formState.dirtyFields.comment),
+    close: () => setStatus(null),
+
+    begin(verdict: Decision['status']) {
+      form.setValue('status', verdict);
+      form.clearErrors();
+      setStatus(verdict);
+    },
+
+    confirm: form.handleSubmit(async values => {
+      const failure = await decide(values);
+      if (failure) {
+        toast.failure(failure);
+        return;
+      }
+      toast.success(t(`approvals.done.${values.status}`));
+      setStatus(null);
+      setDone(true);
+    }),
+  };
+}

@@ -1,0 +1,78 @@
+import Download from 'lucide-react-native/icons/download';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { Payslip } from '@lerem/core/api/payslips';
+import { formatAmount } from '@lerem/core/money/format';
+import { Card } from '../../components/cards/Card';
+import { Icon } from '../../components/icons/Icon';
+import { Text } from '../../components/text/Text';
+import { useFormat } from '../../hooks/useFormat';
+import { useTheme } from '../../hooks/useTheme';
+import { GAP } from '../../themes/metrics';
+
+interface Props {
+  payslip: Payslip;
+  saved: boolean;
+  opening: boolean;
+  onPress(): void;
+}
+
+export function PayslipCard({ payslip, saved, opening, onPress }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useTheme();
+  const { periodMonth, netPay, currency } = payslip;
+  const amount = format.isolate(formatAmount(netPay, currency));
+  const unit = currency === 'IQD' ? t('payslips.dinar') : currency;
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <View style={[styles.disc, { backgroundColor: colors.background }]}>
+        {opening ? (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={colors.good}
+          />
+        ) : (
+          <Icon
+            icon={saved ? FileCheck : Download}
+            tone={saved ? 'good' : 'muted'}
+          />
+        )}
+      </View>
+      <View style={styles.line}>
+        <View style={styles.words}>
+          <Text variant="label">{format.month(periodMonth)}</Text>
+          <Text variant="small" tone="muted">
+            {t(saved ? 'payslips.saved' : 'payslips.notSaved')}
+          </Text>
+        </View>
+        <Text
+          variant="heading"
+          style={styles.words}
+        >{`${amount} ${unit}`}</Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  disc: {
+    width: 40,
+    height: 40,
+    borderRadius: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: GAP,
+  },
+  words: { flexShrink: 1 },
+});
