@@ -1,19 +1,17 @@
-import type { ComponentType, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 interface LayoutProps {
   direction: 'ltr' | 'rtl';
   children: ReactNode;
 }
 
-const WebView = View as ComponentType<ViewProps & { dir: string }>;
-
 /** Does for a page what `I18nManager` does on a phone. */
 export function Layout({ direction, children }: LayoutProps) {
   return (
-    <WebView dir={direction} style={styles.fill}>
+    <View {...{ dir: direction }} style={styles.fill}>
       {children}
-    </WebView>
+    </View>
   );
 }
 
