@@ -2,7 +2,8 @@ import { approvalsApi } from '../redux/endpoints/approvals';
 import { usePages } from './usePages';
 
 export function useApprovals() {
-  const { pages, ...list } = usePages(approvalsApi.useApprovalsInfiniteQuery());
+  const query = approvalsApi.useApprovalsInfiniteQuery();
+  const { pages, ...list } = usePages(query);
   return {
     ...list,
     pending: pages.flatMap(page => page.pending),

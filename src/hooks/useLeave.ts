@@ -11,11 +11,8 @@ export function useBalances() {
 /** Balances and requests, which load, fail and refresh as one. */
 export function useLeave() {
   const balances = useBalances();
-  const {
-    remote: list,
-    pages,
-    loadMore,
-  } = usePages(leaveApi.useLeaveListInfiniteQuery());
+  const query = leaveApi.useLeaveListInfiniteQuery();
+  const { remote: list, pages, loadMore } = usePages(query);
   const remote: typeof balances = {
     ...balances,
     failure: balances.failure ?? list.failure,

@@ -1,13 +1,14 @@
 import { useRemote } from './useRemote';
 
-type PagedQuery<Page> = Parameters<typeof useRemote<{ pages: Page[] }>>[0] & {
+type PagedQuery<Page> = Parameters<typeof useRemote>[0] & {
+  currentData?: { pages: Page[] };
   hasNextPage: boolean;
   fetchNextPage(): unknown;
 };
 
 /** An infinite query as a `List` needs it. */
 export function usePages<Page>(query: PagedQuery<Page>) {
-  const remote = useRemote(query);
+  const remote = useRemote<{ pages: Page[] }>(query);
   return {
     remote,
     pages: remote.data?.pages ?? [],

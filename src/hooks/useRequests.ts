@@ -5,9 +5,8 @@ import { usePages } from './usePages';
 import { useRemote } from './useRemote';
 
 export function useRequests() {
-  const { pages, ...list } = usePages(
-    requestsApi.useRequestListInfiniteQuery(),
-  );
+  const query = requestsApi.useRequestListInfiniteQuery();
+  const { pages, ...list } = usePages(query);
   return { ...list, requests: pages.flatMap(page => page.requests) };
 }
 

@@ -154,7 +154,7 @@ describeContract('deciding leave', world => {
 
   it('shows the balance, and to the manager alone who else in the team is off', async () => {
     const { me, manager, ask } = await hireTeam(world);
-    const colleague = await hireTeam(world, { manager });
+    const colleague = await hireTeam(world, { name: 'Omar Salih', manager });
     const stranger = await hireTeam(world);
     const request = await ask('2027-03-14', '2027-03-16');
     const { id } = await colleague.ask('2027-03-16', '2027-03-17', {

@@ -21,6 +21,7 @@ export interface TeamOptions {
   entitledDays?: number;
   allowHalfDay?: boolean;
   shiftDates?: string[];
+  name?: string;
   manager?: Person;
 }
 
@@ -30,6 +31,7 @@ export async function hireTeam(
   options: TeamOptions = {},
 ) {
   const {
+    name = 'Shilan Aziz',
     entitledDays = 20,
     allowHalfDay = true,
     shiftDates = sundayToThursday({ from: '2027-03-01', to: '2027-03-31' }),
@@ -41,8 +43,14 @@ export async function hireTeam(
     lng: 44.01,
     radiusM: 100,
   });
-  const manager = options.manager ?? (await world.hire({ isManager: true }));
-  const me = await world.hire({ managerId: manager.id, siteIds: [siteId] });
+  const manager =
+    options.manager ??
+    (await world.hire({ name: 'Dara Karim', isManager: true }));
+  const me = await world.hire({
+    name,
+    managerId: manager.id,
+    siteIds: [siteId],
+  });
   const leaveTypeId = await hr.addLeaveType({ name: ANNUAL, allowHalfDay });
 
   const schedule = (dates: string[], startTime = '08:00', endTime = '12:00') =>

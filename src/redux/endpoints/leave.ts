@@ -10,6 +10,7 @@ import {
   type LeaveForm,
 } from '@lerem/core/api/leave';
 import type { LeaveChoice } from '@lerem/core/leave/quote';
+import type { Account } from '../../services/account';
 import { uploadPhotoOf } from '../../services/attachments/attachments';
 import { api, calls, keptOffline, runs } from '../api';
 import { atCursor, pagedByCursor } from './paging';
@@ -38,7 +39,7 @@ export const leaveApi = api.injectEndpoints({
       providesTags: ['Leave'],
     }),
     sendLeave: build.mutation({
-      queryFn: runs(async (account, body: LeaveForm) => {
+      queryFn: runs(async (account: Account, body: LeaveForm) => {
         await uploadPhotoOf(account, body);
         return account.client.call(createLeave, { body });
       }),

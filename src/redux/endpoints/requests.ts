@@ -8,6 +8,7 @@ import {
   listRequests,
   type RequestForm,
 } from '@lerem/core/api/requests';
+import type { Account } from '../../services/account';
 import { uploadPhotoOf } from '../../services/attachments/attachments';
 import { api, calls, keptOffline, runs } from '../api';
 import { atCursor, pagedByCursor } from './paging';
@@ -32,7 +33,7 @@ export const requestsApi = api.injectEndpoints({
       keepUnusedDataFor: 0,
     }),
     sendRequest: build.mutation({
-      queryFn: runs(async (account, body: RequestForm) => {
+      queryFn: runs(async (account: Account, body: RequestForm) => {
         await uploadPhotoOf(account, body);
         return account.client.call(createRequest, { body });
       }),
