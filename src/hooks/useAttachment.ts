@@ -3,7 +3,7 @@ import { v4 as uuid } from 'uuid';
 import { ATTACHMENT_LIMITS } from '@lerem/core/api/attachments';
 import { requestsApi } from '../redux/endpoints/requests';
 import { attachmentFile } from '../services/attachments/attachments';
-import { discardPhoto } from '../services/face/photos';
+import { discardPhoto, takePhoto } from '../services/face/photos';
 import type { CameraHandle } from '../types/device';
 import { useAccount } from './useAccount';
 import { useRemote } from './useRemote';
@@ -40,7 +40,7 @@ export function useDraftPhoto() {
     async take(camera: CameraHandle) {
       const newId = uuid();
       const file = attachmentFile(newId);
-      await camera.capture(file, ATTACHMENT_LIMITS);
+      await takePhoto(account, camera, file, ATTACHMENT_LIMITS);
       setPhoto({ id: newId, uri: await account.device.photos.uri(file) });
     },
   };

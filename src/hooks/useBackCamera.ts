@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { CameraHandle } from '../types/device';
 import type { Failure } from '../types/failure';
-import { useFrontCamera } from './useFrontCamera';
+import { useCamera } from './useCamera';
 import { usePermission } from './usePermission';
 import { useRuntime } from './useRuntime';
 
@@ -12,7 +12,8 @@ export function useBackCamera(take: (camera: CameraHandle) => Promise<void>) {
   const [asked, setAsked] = useState(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
-  const camera = useFrontCamera(
+  const camera = useCamera(
+    'back',
     status === 'granted' && !failure,
     useCallback(() => setFailure({ code: 'camera_failed' }), []),
   );
@@ -24,7 +25,7 @@ export function useBackCamera(take: (camera: CameraHandle) => Promise<void>) {
   }, [request, report]);
 
   return {
-    camera: camera.props && { ...camera.props, facing: 'back' as const },
+    camera: camera.props,
     ready: camera.ready,
     refused: asked && status !== 'granted',
     busy,

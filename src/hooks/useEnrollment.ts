@@ -2,7 +2,7 @@ import { useCallback, useRef, useState } from 'react';
 import { enroll } from '../services/face/enroll';
 import type { Failure, Outcome } from '../types/failure';
 import { useAccount } from './useAccount';
-import { useFrontCamera } from './useFrontCamera';
+import { useCamera } from './useCamera';
 import { usePermission } from './usePermission';
 import { useRuntime } from './useRuntime';
 
@@ -16,7 +16,8 @@ export function useEnrollment() {
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
   const running = useRef<Outcome | null>(null);
-  const camera = useFrontCamera(
+  const camera = useCamera(
+    'front',
     permission.status === 'granted' && failure?.code !== 'camera_failed',
     useCallback(() => setFailure(CAMERA_FAILED), []),
   );

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
-import { mergePunches, overlayDays } from '@lerem/core/sync/merge';
-import { monthOf } from '@lerem/core/time/dates';
-import { attendanceApi, useHistoryQuery } from '../redux/endpoints/attendance';
+import { useSelector } from 'react-redux';
+import { useHistoryQuery } from '../redux/endpoints/attendance';
 import { useCalendarQuery } from '../redux/endpoints/calendar';
+import { selectMonthDays } from '../redux/month-days';
+import type { RootState } from '../redux/store';
 import type { MonthView } from '../types/attendance';
 import type { Remote } from '../types/remote';
 import { useAccount } from './useAccount';
@@ -13,27 +14,14 @@ import { useWatched } from './useWatched';
 export function useMonth(month: string): Remote<MonthView> {
   const history = useHistoryQuery(month);
   const plan = useCalendarQuery(month);
-  const today = attendanceApi.endpoints.today.useQueryState();
   const local = useWatched(useAccount().ledger.localPunches);
-
-  const stored = history.currentData?.days;
-  const recent = today.data?.days;
+  const days = useSelector((state: RootState) =>
+    selectMonthDays(state, month, local),
+  );
   const calendar = plan.currentData;
-  const recentIsNewer =
-    (today.fulfilledTimeStamp ?? 0) >= (history.fulfilledTimeStamp ?? 0);
-
-  const view = useMemo(() => {
-    if (!stored || !calendar) {
-      return undefined;
-    }
-    const known = recentIsNewer
-      ? overlayDays(stored, recent ?? [])
-      : overlayDays(recent ?? [], stored);
-    const days = mergePunches(known, local).filter(
-      day => monthOf(day.date) === month,
-    );
-    return { days, calendar };
-  }, [stored, recent, recentIsNewer, local, calendar, month]);
-
+  const view = useMemo(
+    () => days && calendar && { days, calendar },
+    [days, calendar],
+  );
   return useRemoteOfBoth(view, history, plan);
 }

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import type { PunchKind } from '@lerem/core/attendance/model';
 import { createPunchFlow } from '../services/punch/punch-flow';
 import { useAccount } from './useAccount';
-import { useFrontCamera } from './useFrontCamera';
+import { useCamera } from './useCamera';
 import { useWatched } from './useWatched';
 
 /** The whole punch flow. It starts when mounted, and asks for permissions itself. */
@@ -12,7 +12,7 @@ export function usePunch(kind: PunchKind) {
   const state = useWatched(flow.state);
   const allowed = useWatched(flow.cameraAllowed);
   const over = state.step === 'done' || state.step === 'refused';
-  const camera = useFrontCamera(allowed && !over, flow.onCameraError);
+  const camera = useCamera('front', allowed && !over, flow.onCameraError);
 
   useEffect(() => {
     void flow.start();

@@ -9,6 +9,7 @@ import { calendarApi } from './endpoints/calendar';
 import { leaveApi } from './endpoints/leave';
 import { payslipsApi } from './endpoints/payslips';
 import { profileApi } from './endpoints/profile';
+import { requestsApi } from './endpoints/requests';
 import type { AnswerKeeper } from './kept-answers';
 import type { Store } from './store';
 
@@ -19,8 +20,15 @@ const RECENT_MS = 15 * MINUTE;
 const SETTLED_MS = 12 * HOUR;
 
 const BY_AGE_ONLY = {
+  forceRefetch: false,
   subscriptionOptions: { refetchOnFocus: false, refetchOnReconnect: false },
 };
+
+interface HeldQuery {
+  queryCacheKey: string;
+  refetch(): unknown;
+  unsubscribe(): void;
+}
 
 /** Keeps on the phone what must be readable offline, opened or not. */
 export function fetchAhead(
@@ -46,7 +54,7 @@ export function fetchAhead(
         answer?.status === 'rejected' ||
         (answer?.status === 'fulfilled' && age >= maxAgeMs)
       ) {
-        void query.refetch();
+        query.refetch();
       }
     }
   }
@@ -60,48 +68,35 @@ export function fetchAhead(
   ]);
 }
 
-function subscribe({ dispatch }: Store, today: string) {
-  const range = offlineRange(today);
-  const maxAgeOf = (month: string) =>
-    month < monthOf(today) ? SETTLED_MS : RECENT_MS;
+function subscribe({ dispatch }: Store, date: string) {
+  const { today, history } = attendanceApi.endpoints;
+  const { calendar } = calendarApi.endpoints;
+  const { balances, leaveList } = leaveApi.endpoints;
+  const { payslips } = payslipsApi.endpoints;
+  const { profile } = profileApi.endpoints;
+  const { requestList } = requestsApi.endpoints;
+
+  const hold = (maxAgeMs: number, queries: HeldQuery[]) =>
+    queries.map(query => ({ query, maxAgeMs }));
+  const holdMonth = (month: string) =>
+    hold(month < monthOf(date) ? SETTLED_MS : RECENT_MS, [
+      dispatch(calendar.initiate(month, BY_AGE_ONLY)),
+      ...(month > monthOf(date)
+        ? []
+        : [dispatch(history.initiate(month, BY_AGE_ONLY))]),
+    ]);
+
   return [
-    {
-      query: dispatch(
-        attendanceApi.endpoints.today.initiate(undefined, BY_AGE_ONLY),
-      ),
-      maxAgeMs: ALWAYS,
-    },
-    {
-      query: dispatch(
-        profileApi.endpoints.profile.initiate(undefined, BY_AGE_ONLY),
-      ),
-      maxAgeMs: ALWAYS,
-    },
-    ...monthsIn(range)
-      .reverse()
-      .map(month => ({
-        query: dispatch(
-          calendarApi.endpoints.calendar.initiate(month, BY_AGE_ONLY),
-        ),
-        maxAgeMs: maxAgeOf(month),
-      })),
-    ...monthsIn({ from: range.from, to: today }).map(month => ({
-      query: dispatch(
-        attendanceApi.endpoints.history.initiate(month, BY_AGE_ONLY),
-      ),
-      maxAgeMs: maxAgeOf(month),
-    })),
-    {
-      query: dispatch(
-        leaveApi.endpoints.balances.initiate(undefined, BY_AGE_ONLY),
-      ),
-      maxAgeMs: RECENT_MS,
-    },
-    {
-      query: dispatch(
-        payslipsApi.endpoints.payslips.initiate(undefined, BY_AGE_ONLY),
-      ),
-      maxAgeMs: SETTLED_MS,
-    },
+    ...hold(ALWAYS, [
+      dispatch(today.initiate(undefined, BY_AGE_ONLY)),
+      dispatch(profile.initiate(undefined, BY_AGE_ONLY)),
+    ]),
+    ...monthsIn(offlineRange(date)).reverse().flatMap(holdMonth),
+    ...hold(RECENT_MS, [dispatch(balances.initiate(undefined, BY_AGE_ONLY))]),
+    ...hold(SETTLED_MS, [
+      dispatch(payslips.initiate(undefined, BY_AGE_ONLY)),
+      dispatch(leaveList.initiate(undefined, BY_AGE_ONLY)),
+      dispatch(requestList.initiate(undefined, BY_AGE_ONLY)),
+    ]),
   ];
 }

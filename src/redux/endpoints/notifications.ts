@@ -1,5 +1,4 @@
 import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import type { Answer } from '@lerem/core/api/endpoint';
 import {
   listNotifications,
   markAllRead,
@@ -8,19 +7,13 @@ import {
 import { toIso } from '@lerem/core/time/units';
 import { api, calls, keptOffline, servicesIn } from '../api';
 import type { RootState } from '../store';
-
-type Page = Answer<typeof listNotifications>;
+import { atCursor, pagedByCursor } from './paging';
 
 export const notificationsApi = api.injectEndpoints({
   endpoints: build => ({
-    notifications: build.infiniteQuery<Page, void, string | null>({
-      queryFn: calls(listNotifications, ({ pageParam }) => ({
-        query: { cursor: pageParam ?? undefined },
-      })),
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: page => page.nextCursor,
-      },
+    notifications: build.infiniteQuery({
+      queryFn: calls(listNotifications, atCursor),
+      ...pagedByCursor,
       providesTags: ['Notifications'],
       ...keptOffline,
     }),

@@ -6,7 +6,7 @@ const PRIVATE_PARTS = [
   // Structured data, from its first bracket on, and quoted values.
   /[{[][^]*/g,
   /"[^"]*("|$)/g,
-  /\b(bearer|token|secret|password|authorization)\b["']?[\s:=]+\S+/gi,
+  /\b(bearer|token|secret|password|authorization)\b.*/gi,
   // Web, file, data and e-mail addresses.
   /\S*([@/\\]|%40)\S*/g,
   // Coordinates, codes, ids and IP addresses; a status or a count can stay.

@@ -3,7 +3,7 @@ import { enrollFace } from '@lerem/core/api/face';
 import type { CameraHandle } from '../../types/device';
 import { failedWith } from '../failure';
 import type { SignedIn } from '../session/signed-in';
-import { discardPhoto, takeFacePhoto } from './photos';
+import { discardPhoto, takePhoto } from './photos';
 
 /** Takes a photo and makes it the employee's reference, the first or a new one. */
 export async function enroll(
@@ -14,7 +14,7 @@ export async function enroll(
   const { faceEnrolled, canReenroll } = profile.get();
   const photo = `reference-${uuid()}.jpg`;
   try {
-    await takeFacePhoto(employee, camera, photo);
+    await takePhoto(employee, camera, photo);
     await client.call(enrollFace, { photoForm: {}, photo });
   } catch (error) {
     // An earlier try went through, and only its answer was lost.

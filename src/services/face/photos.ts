@@ -1,5 +1,5 @@
 import { SECOND } from '@lerem/core/time/units';
-import type { CameraHandle } from '../../types/device';
+import type { CameraHandle, PhotoLimits } from '../../types/device';
 import { FailureError } from '../failure';
 import type { Phone } from '../phone';
 import { waitingPunchIds } from '../sync/outbox-keys';
@@ -16,14 +16,15 @@ export function punchPhotoName(punchId: string): string {
   return `punch-${punchId}.jpg`;
 }
 
-export async function takeFacePhoto(
+export async function takePhoto(
   phone: Phone,
   camera: CameraHandle,
   name: string,
+  limits: PhotoLimits = FACE_PHOTO_LIMITS,
 ): Promise<void> {
   try {
     await withDeadline(phone.device.clock, CAPTURE_TIMEOUT_MS, () =>
-      camera.capture(name, FACE_PHOTO_LIMITS),
+      camera.capture(name, limits),
     );
   } catch (error) {
     if (DISK_FULL.test(String(error))) {

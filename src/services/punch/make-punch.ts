@@ -8,7 +8,7 @@ import type { CameraHandle, Fix } from '../../types/device';
 import type { PunchRefusal } from '../../types/punch';
 import type { Account } from '../account';
 import { CALL_TIMEOUT_MS } from '../api/transport';
-import { discardPhoto, punchPhotoName, takeFacePhoto } from '../face/photos';
+import { discardPhoto, punchPhotoName, takePhoto } from '../face/photos';
 import { isRefusal, toFailure } from '../failure';
 import { afterLastPunch, clockRefusal, stateRefusal } from './checks';
 
@@ -59,7 +59,7 @@ async function checkAndSave(
   const giveUpAt = clock.monotonic().ms + CALL_TIMEOUT_MS;
   const earlierSighting = serverClock.latest();
   const photo = punchPhotoName(sent.id);
-  await takeFacePhoto(account, camera, photo);
+  await takePhoto(account, camera, photo);
 
   let unreached: unknown = null;
   try {

@@ -2,7 +2,11 @@ import { useMemo, useRef, useState } from 'react';
 import type { CameraHandle, CameraProps } from '../types/device';
 
 /** Props for the device's camera, and its handle once it can take a photo. */
-export function useFrontCamera(shown: boolean, onError: () => void) {
+export function useCamera(
+  facing: CameraProps['facing'],
+  shown: boolean,
+  onError: () => void,
+) {
   const ref = useRef<CameraHandle>(null);
   const [ready, setReady] = useState(false);
   if (ready && !shown) {
@@ -10,8 +14,8 @@ export function useFrontCamera(shown: boolean, onError: () => void) {
   }
 
   const props = useMemo<CameraProps>(
-    () => ({ ref, facing: 'front', onReady: () => setReady(true), onError }),
-    [onError],
+    () => ({ ref, facing, onReady: () => setReady(true), onError }),
+    [facing, onError],
   );
   return {
     props: shown ? props : null,

@@ -1,0 +1,31 @@
+import { expect, it } from 'vitest';
+import { shift } from '../../test/support/calendar-builder';
+import { baghdad } from '../../test/support/punch-builder';
+import { toMs } from '../time/units';
+import { clockOutRange } from './forgotten';
+
+const split = [shift('08:00', '12:00'), shift('13:00', '17:00')];
+const tomorrow = [shift('08:00', '12:00', '2027-01-11')];
+
+it.each([
+  ['the end of the shift', split, '08:00', '23:00', '12:00'],
+  ['the end of the shift of the last punch', split, '14:10', '23:00', '17:00'],
+  [
+    'eight hours when none was scheduled',
+    tomorrow,
+    '08:00',
+    '01-11 13:00',
+    '16:00',
+  ],
+  ['no later than now', split, '08:00', '10:30:40', '10:30'],
+  ['no earlier than the last punch', split, '18:20', '23:00', '18:20'],
+])('suggests %s', (_, shifts, lastPunch, now, suggested) => {
+  const segment = {
+    start: baghdad('08:00'),
+    lastPunchAt: baghdad(`${lastPunch}:30`),
+  };
+  expect(clockOutRange(segment, shifts, toMs(baghdad(now)))).toEqual({
+    earliest: toMs(baghdad(lastPunch)),
+    suggested: toMs(baghdad(suggested)),
+  });
+});
