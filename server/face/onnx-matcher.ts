@@ -28,6 +28,8 @@ export async function createOnnxMatcher({
     stricterFIFO: true,
     // An idle worker's event loop must run, to free the last photo's memory.
     atomics: 'disabled',
+    // Frequent small collections keep few dead photos in memory.
+    resourceLimits: { maxYoungGenerationSizeMb: 2 },
   });
 
   /** Ending a worker while it is inside a model aborts the process. */
