@@ -103,5 +103,7 @@ export function calls<E extends Endpoint, Arg>(
   endpoint: E,
   toCall: (arg: Arg) => Call<E>,
 ): QueryFn<Arg, Answer<E>> {
-  return runs(({ client }, arg: Arg) => client.call(endpoint, toCall(arg)));
+  return runs(({ client }: Account, arg: Arg) =>
+    client.call(endpoint, toCall(arg)),
+  );
 }

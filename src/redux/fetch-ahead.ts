@@ -1,7 +1,8 @@
 import { monthsIn, offlineRange } from '@lerem/core/sync/offline-range';
-import { monthOf } from '@lerem/core/time/dates';
+import { addDays } from '@lerem/core/time/dates';
 import { HOUR, MINUTE } from '@lerem/core/time/units';
 import type { Account } from '../services/account';
+import { every } from '../services/timing';
 import { stopAll, whenOn } from '../services/watched';
 import type { Unsubscribe } from '../types/device';
 import { attendanceApi } from './endpoints/attendance';
@@ -36,23 +37,33 @@ export function fetchAhead(
   account: Account,
   keeper: AnswerKeeper,
 ): Unsubscribe {
-  const { ledger, device } = account;
-  let release: Unsubscribe | undefined;
+  const { ledger, foreground, online } = account;
+  const { clock } = account.device;
+  let held: ReturnType<typeof subscribe> = [];
+
+  const answerTo = (query: HeldQuery) =>
+    store.getState().api.queries[query.queryCacheKey];
+  const release = () => held.forEach(({ query }) => query.unsubscribe());
+
+  function retryFailed() {
+    for (const { query } of held) {
+      if (answerTo(query)?.status === 'rejected') {
+        query.refetch();
+      }
+    }
+  }
 
   function update() {
-    const held = subscribe(store, ledger.date.get());
-    release?.();
-    release = stopAll(held.map(({ query }) => query.unsubscribe));
+    const wanted = subscribe(store, ledger.date.get());
+    release();
+    held = wanted;
     keeper.pin(held.map(({ query }) => query.queryCacheKey));
-
+    retryFailed();
     for (const { query, maxAgeMs } of held) {
-      const answer = store.getState().api.queries[query.queryCacheKey];
-      const age = Math.abs(
-        device.clock.now() - (answer?.fulfilledTimeStamp ?? 0),
-      );
+      const answer = answerTo(query);
       if (
-        answer?.status === 'rejected' ||
-        (answer?.status === 'fulfilled' && age >= maxAgeMs)
+        answer?.status === 'fulfilled' &&
+        Math.abs(clock.now() - answer.fulfilledTimeStamp) >= maxAgeMs
       ) {
         query.refetch();
       }
@@ -61,10 +72,15 @@ export function fetchAhead(
 
   update();
   return stopAll([
-    whenOn(account.foreground, update),
-    whenOn(account.online, () => account.foreground.get() && update()),
-    ledger.date.subscribe(() => account.foreground.get() && update()),
-    () => release?.(),
+    whenOn(foreground, update),
+    whenOn(online, () => foreground.get() && update()),
+    ledger.date.subscribe(() => foreground.get() && update()),
+    every(
+      clock,
+      MINUTE,
+      () => foreground.get() && online.get() && retryFailed(),
+    ),
+    release,
   ]);
 }
 
@@ -78,22 +94,25 @@ function subscribe({ dispatch }: Store, date: string) {
 
   const hold = (maxAgeMs: number, queries: HeldQuery[]) =>
     queries.map(query => ({ query, maxAgeMs }));
-  const holdMonth = (month: string) =>
-    hold(month < monthOf(date) ? SETTLED_MS : RECENT_MS, [
-      dispatch(calendar.initiate(month, BY_AGE_ONLY)),
-      ...(month > monthOf(date)
-        ? []
-        : [dispatch(history.initiate(month, BY_AGE_ONLY))]),
-    ]);
+  const range = offlineRange(date);
+  const near = monthsIn({ from: date, to: addDays(date, 1) });
 
   return [
     ...hold(ALWAYS, [
       dispatch(today.initiate(undefined, BY_AGE_ONLY)),
       dispatch(profile.initiate(undefined, BY_AGE_ONLY)),
     ]),
-    ...monthsIn(offlineRange(date)).reverse().flatMap(holdMonth),
+    ...monthsIn(range).flatMap(month =>
+      hold(near.includes(month) ? RECENT_MS : SETTLED_MS, [
+        dispatch(calendar.initiate(month, BY_AGE_ONLY)),
+      ]),
+    ),
     ...hold(RECENT_MS, [dispatch(balances.initiate(undefined, BY_AGE_ONLY))]),
     ...hold(SETTLED_MS, [
+      // Today's answer keeps the latest days of history fresh.
+      ...monthsIn({ from: range.from, to: date }).map(month =>
+        dispatch(history.initiate(month, BY_AGE_ONLY)),
+      ),
       dispatch(payslips.initiate(undefined, BY_AGE_ONLY)),
       dispatch(leaveList.initiate(undefined, BY_AGE_ONLY)),
       dispatch(requestList.initiate(undefined, BY_AGE_ONLY)),

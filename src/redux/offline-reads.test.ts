@@ -3,7 +3,7 @@ import { addMonths } from '@lerem/core/time/dates';
 import { DAY, HOUR, MINUTE, toMs } from '@lerem/core/time/units';
 import { expect, it } from 'vitest';
 import type { App } from '../../test/fakes/app';
-import { isDead } from '../../test/fakes/network';
+import { isDead, works } from '../../test/fakes/network';
 import { employeeWithPhone, openPhone } from '../../test/fakes/test-phone';
 import { START } from '../../test/support/clock';
 import { describeOn } from '../../test/support/contract';
@@ -61,8 +61,6 @@ describeOn('memory', 'offline reads', world => {
     expect(await callsAfter(20 * MINUTE)).toEqual([
       'balances',
       'calendar',
-      'calendar',
-      'history',
       'me',
       'today',
     ]);
@@ -81,6 +79,17 @@ describeOn('memory', 'offline reads', world => {
       ],
     });
     expect(readable(phone.app)).toContain('history 2027-04');
+  });
+
+  it('recover by themselves when the server is back', async () => {
+    const { phone, network } = await employeeWithPhone(world);
+    const status = () => today.select()(phone.app.store.getState()).status;
+    network.route = isDead;
+    await phone.reopen();
+    expect(status()).toBe('rejected');
+    network.route = works;
+    await phone.wait(MINUTE);
+    expect(status()).toBe('fulfilled');
   });
 
   it('outlast being outdated while the server cannot be reached', async () => {

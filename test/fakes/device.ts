@@ -178,7 +178,7 @@ export function fakeCamera(
   };
 }
 
-function fakeStorage(handset: Handset, life: Life): KeyValueStore {
+export function fakeStorage(handset: Handset, life: Life): KeyValueStore {
   const { stored } = handset;
   return {
     get: key => stored.get(key),

@@ -1,5 +1,6 @@
-import { execFile } from 'node:child_process';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { execFile, spawnSync } from 'node:child_process';
+import { rmSync } from 'node:fs';
+import { chown, mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -34,13 +35,22 @@ export async function startOwnPostgres() {
   );
   await control('start', '-o', `-k ${folder} -c listen_addresses=`);
 
+  function stop() {
+    process.off('exit', stop);
+    spawnSync(
+      join(programs, 'pg_ctl'),
+      ['stop', '-D', data, '--mode=immediate'],
+      { ...owner, cwd: folder },
+    );
+    rmSync(folder, { recursive: true });
+  }
+  // An interrupted run must not leave it running.
+  process.once('exit', stop);
+
   return {
     url: `postgres:///postgres?host=${folder}&user=lerem`,
     /** No checkpoint is written, as in a power cut. */
     crashAndRestart: () => control('restart', '--mode=immediate'),
-    async stop() {
-      await control('stop', '--mode=immediate');
-      await rm(folder, { recursive: true });
-    },
+    stop,
   };
 }

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { freshPortrait } from '../../../dev/portraits/portraits';
-import { losesReply, works } from '../../../test/fakes/network';
+import { losesReply, only, works } from '../../../test/fakes/network';
 import { hireOnSite, openPhone } from '../../../test/fakes/test-phone';
 import { describeOn } from '../../../test/support/contract';
 import { enroll } from './enroll';
@@ -33,6 +33,17 @@ describeOn('memory', 'enrolment', world => {
     expect(await takePhoto()).toEqual({ code: 'offline' });
     phone.network.route = works;
     expect(await takePhoto()).toBeNull();
+    expect(phone.account().profile.get().faceEnrolled).toBe(true);
+  });
+
+  it('is not undone by a slow answer about the profile from before it', async () => {
+    const { phone, takePhoto } = await newHire();
+    phone.network.route = only('GET /me', async call => {
+      const stale = await call.deliver();
+      await takePhoto();
+      return stale;
+    });
+    await phone.account().refreshProfile();
     expect(phone.account().profile.get().faceEnrolled).toBe(true);
   });
 

@@ -8,7 +8,7 @@ import {
 import { MINUTE, SECOND, toIso, toMs } from '@lerem/core/time/units';
 import type { PushGateway, PushLink } from '../../types/push';
 
-const FIRST_WAIT_MS = 2 * SECOND;
+const FIRST_WAIT_MS = 6 * SECOND;
 const LONGEST_WAIT_MS = 5 * MINUTE;
 
 /** A notification can be committed a little after the time that it bears. */

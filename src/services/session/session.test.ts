@@ -218,6 +218,19 @@ describeOn('memory', 'the session', world => {
     );
   });
 
+  it('asks for a sign-in, and keeps the outbox, when its tokens are damaged', async () => {
+    const { person, phone, handset } = await employeeWithPhone(world);
+    await phone.setConnected(false);
+    await phone.punch('in');
+    handset.secret = '{"emplo';
+    await phone.relaunch();
+    expect(phone.session().status).toBe('signed_out');
+    expect(handset.crashes.splice(0)).toHaveLength(1);
+    await phone.setConnected(true);
+    await phone.signIn(person);
+    expect(await storedPunches(person)).toHaveLength(1);
+  });
+
   it('does not resume with tokens that outlived a reinstall', async () => {
     const { phone, handset } = await employeeWithPhone(world);
     handset.stored.clear();

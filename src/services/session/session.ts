@@ -46,11 +46,13 @@ export async function openSession(phone: Phone) {
     });
 
     async function refreshProfile() {
+      const before = profile.get();
       const latest = await fetchProfile(client);
-      if (latest?.id === first.id) {
-        setIfDifferent(profile, latest);
-      } else {
+      if (latest?.id !== first.id) {
         await end(first.email);
+      } else if (profile.get().faceEnrolled === before.faceEnrolled) {
+        // A slow answer must not undo an enrolment that overtook it.
+        setIfDifferent(profile, latest);
       }
     }
 

@@ -26,11 +26,13 @@ export function createVault({ device, storage, report }: Phone) {
       if (!profile) {
         return null;
       }
-      const saved = secret.safeParse(
-        JSON.parse((await keychain.read()) ?? '{}'),
-      );
-      return saved.data?.employeeId === profile.id
-        ? { profile, tokens: saved.data.tokens }
+      // Tokens that cannot be read cost a sign-in; they must not lock the app.
+      const saved = await keychain
+        .read()
+        .then(text => secret.nullable().parse(JSON.parse(text ?? 'null')))
+        .catch(report);
+      return saved?.employeeId === profile.id
+        ? { profile, tokens: saved.tokens }
         : null;
     },
 

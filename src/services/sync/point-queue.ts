@@ -6,38 +6,49 @@ import { outboxPrefix } from './outbox-keys';
 
 export const MAX_UNSENT_POINTS = 5000;
 
+interface Entry {
+  serial: number;
+  point: LocationPoint;
+}
+
 export type PointQueue = ReturnType<typeof openPointQueue>;
 
-/** One employee's unsent points, each under its own key. The oldest make way. */
+/**
+ * One employee's unsent points, each under its own key. The keys form a ring,
+ * so in a full queue one write both adds a point and drops the oldest.
+ */
 export function openPointQueue(storage: KeyValueStore, employeeId: string) {
   const prefix = outboxPrefix(employeeId, 'point');
-  const slotOf = ({ id }: LocationPoint) =>
-    slot<LocationPoint>(storage, prefix + id);
-  let points = Array.from(
-    readAll<LocationPoint>(storage, prefix).values(),
-  ).sort((a, b) => (a.recordedAt < b.recordedAt ? -1 : 1));
-  const count = watched(points.length);
+  const slotOf = ({ serial }: Entry) =>
+    slot<Entry>(storage, prefix + (serial % MAX_UNSENT_POINTS));
+  let entries = Array.from(readAll<Entry>(storage, prefix).values()).sort(
+    (a, b) => a.serial - b.serial,
+  );
+  const count = watched(entries.length);
 
   return {
     count,
-    oldest: (limit: number) => points.slice(0, limit),
+    oldest: (limit: number) =>
+      entries.slice(0, limit).map(({ point }) => point),
 
     /** On a full disk the point is still sent, unless the app is closed first. */
     add(point: LocationPoint): void {
-      const dropped = points.length >= MAX_UNSENT_POINTS && points.shift();
-      if (dropped) {
-        slotOf(dropped).clear();
+      const entry = { serial: (entries.at(-1)?.serial ?? 0) + 1, point };
+      if (entries[0]?.serial === entry.serial - MAX_UNSENT_POINTS) {
+        entries.shift();
       }
-      slotOf(point).write(point);
-      points.push(point);
-      count.set(points.length);
+      slotOf(entry).write(entry);
+      entries.push(entry);
+      count.set(entries.length);
     },
 
-    remove(sent: readonly LocationPoint[]): void {
-      const gone = new Set(sent);
-      sent.forEach(point => slotOf(point).clear());
-      points = points.filter(point => !gone.has(point));
-      count.set(points.length);
+    remove(points: readonly LocationPoint[]): void {
+      const sent = new Set(points);
+      entries
+        .filter(({ point }) => sent.has(point))
+        .forEach(entry => slotOf(entry).clear());
+      entries = entries.filter(({ point }) => !sent.has(point));
+      count.set(entries.length);
     },
   };
 }
