@@ -99,19 +99,17 @@ async function workAsLogin(
   shifts: PlannedShift[],
   { lastPunchAt }: Standing,
 ) {
-  for (const { shift, punches } of shifts) {
-    const start = punches[0]?.time ?? 0;
-    if (start <= lastPunchAt) {
-      continue;
-    }
+  const fresh = shifts.filter(({ punches }) => punches[0]!.time > lastPunchAt);
+  for (const { punches } of fresh) {
     await sendPunches(demo, member, punches);
-    if (start > oldestKept(demo.now())) {
-      const length = (toMs(shift.endsAt) - start) / POINT_EVERY_MS + 2;
-      const times = Array.from(
-        { length },
-        (_, step) => start + step * POINT_EVERY_MS,
-      );
-      await sendPoints(demo, member, times);
-    }
   }
+  const oldest = oldestKept(demo.now());
+  const times = fresh.flatMap(pointTimes).filter(time => time > oldest);
+  await sendPoints(demo, member, times);
+}
+
+function pointTimes({ shift, punches }: PlannedShift): number[] {
+  const start = punches[0]!.time;
+  const length = (toMs(shift.endsAt) - start) / POINT_EVERY_MS + 2;
+  return Array.from({ length }, (_, step) => start + step * POINT_EVERY_MS);
 }

@@ -6,23 +6,32 @@ import { paperPhoto } from './documents';
 
 const EMBEDDING_SIZE = 512;
 
-export async function enrollMember(demo: Demo, { person, employee }: Member) {
+/** There are more colleagues than drawn faces. The rest get one that matches nobody. */
+export async function enrollAll(demo: Demo, members: Member[]) {
+  const { faceMatcher } = demo;
   const firstDay = Date.parse(periodOf(demo).from);
-  if (person.portrait) {
-    const photo = await portrait(person.portrait, 2);
-    return enroll({ ...demo, now: () => firstDay }, employee.id, photo);
-  }
-  // There are more colleagues than drawn faces. These match nobody.
-  const { photo } = await demo.faceMatcher.readPunch(
+  const blank = await faceMatcher.readPunch(
     await paperPhoto('No portrait', []),
   );
-  await demo.db.faces.setReference(employee.id, {
-    photo,
-    embedding: Float32Array.from(
-      { length: EMBEDDING_SIZE },
-      () => (Math.random() < 0.5 ? -1 : 1) / Math.sqrt(EMBEDDING_SIZE),
-    ),
-    modelHash: demo.faceMatcher.modelHash,
-    enrolledAt: toIso(firstDay),
-  });
+
+  for (const { person, employee } of members) {
+    if (person.portrait) {
+      const photo = await portrait(person.portrait, 2);
+      await enroll({ ...demo, now: () => firstDay }, employee.id, photo);
+    } else {
+      await demo.db.faces.setReference(employee.id, {
+        photo: blank.photo,
+        embedding: randomEmbedding(),
+        modelHash: faceMatcher.modelHash,
+        enrolledAt: toIso(firstDay),
+      });
+    }
+  }
+}
+
+function randomEmbedding(): Float32Array {
+  return Float32Array.from(
+    { length: EMBEDDING_SIZE },
+    () => (Math.random() < 0.5 ? -1 : 1) / Math.sqrt(EMBEDDING_SIZE),
+  );
 }

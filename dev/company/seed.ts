@@ -2,7 +2,7 @@ import { yearOf } from '@lerem/core/time/dates';
 import { toIso } from '@lerem/core/time/units';
 import { findSharedFaces } from '@lerem/server/face/shared-faces';
 import { membersOf, periodOf, type Demo, type Member } from './demo';
-import { enrollMember } from './faces';
+import { enrollAll } from './faces';
 import { addHolidays } from './holidays';
 import { workFirstMonths } from './mishaps';
 import { publishPayslips } from './payslips';
@@ -24,8 +24,9 @@ export async function seedCompany(demo: Demo): Promise<void> {
   const leaveTypes = await addLeaveTypes(demo, members);
   await addHolidays(demo);
   await forEach(member => extendRota(demo, member));
-  await forEach(
-    member => member.person !== LOGINS.roza && enrollMember(demo, member),
+  await enrollAll(
+    demo,
+    members.filter(({ person }) => person !== LOGINS.roza),
   );
 
   await fileOldRequests(demo, leaveTypes);

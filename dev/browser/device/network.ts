@@ -69,23 +69,32 @@ class RadioRequest extends XMLHttpRequest {
   }
 }
 
-/** A socket that lives only while the phone is online. */
+/** A socket that carries nothing, and closes, unless the phone is online. */
 class RadioSocket extends WebSocket {
+  private abandoned = reception() !== 'online';
+
   constructor(url: string | URL, protocols?: string | string[]) {
     super(url, protocols);
-    // Closing one that is still connecting makes the browser print a warning.
-    const dropUnlessOnline = () =>
-      reception() !== 'online' && this.readyState === this.OPEN && this.close();
     this.addEventListener('open', event => {
-      if (reception() !== 'online') {
+      if (this.abandoned) {
         event.stopImmediatePropagation();
         this.close();
       }
     });
-    this.addEventListener(
-      'close',
-      surroundings.watch('network', dropUnlessOnline),
-    );
+    const stopWatching = surroundings.watch('network', next => {
+      if (next !== 'online') {
+        this.close();
+      }
+    });
+    this.addEventListener('close', stopWatching);
+  }
+
+  /** Waits for one that is still connecting, or the browser prints a warning. */
+  override close(code?: number, reason?: string) {
+    this.abandoned = true;
+    if (this.readyState !== this.CONNECTING) {
+      super.close(code, reason);
+    }
   }
 }
 

@@ -1,4 +1,4 @@
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 import type { Language } from '@lerem/core/api/fields';
 import { MINUTE } from '@lerem/core/time/units';
 import {
@@ -21,6 +21,7 @@ export interface PhoneOptions extends Partial<
   /** The phone's own language tag, if it is not `language` in Iraq. */
   locale?: string;
   permissions?: Partial<Surroundings['permissions']>;
+  beforeLaunch?(page: Page): Promise<unknown>;
 }
 
 interface Stage {
@@ -32,6 +33,8 @@ interface Stage {
 
 const SAFE_AREA = { top: 24, bottom: 16 };
 
+export const heightFor = (width: number) => Math.round(width * 2.1);
+
 export async function openPhone(
   { browser, origin, world, assertEqual }: Stage,
   holder: { email: string } | null,
@@ -39,10 +42,11 @@ export async function openPhone(
     language = 'en',
     theme = 'dark',
     width = 390,
-    height = Math.round(width * 2.1),
+    height = heightFor(width),
     signedIn = true,
     locale = `${language}-IQ`,
     permissions,
+    beforeLaunch,
     ...surroundings
   }: PhoneOptions,
 ): Promise<Phone> {
@@ -86,5 +90,6 @@ export async function openPhone(
   await devTools.send('Emulation.setSafeAreaInsetsOverride', {
     insets: SAFE_AREA,
   });
+  await beforeLaunch?.(page);
   return drivePhone(page, devTools, language, assertEqual);
 }

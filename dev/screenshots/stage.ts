@@ -1,0 +1,45 @@
+import { deepStrictEqual } from 'node:assert';
+import { launchBrowser } from '../../test/journeys/support/browser';
+import { buildApp } from '../../test/journeys/support/build-app';
+import {
+  startCompany,
+  type Company,
+} from '../../test/journeys/support/company';
+import type { Demo } from '../company/demo';
+import { seedCompany } from '../company/seed';
+
+const THURSDAY = '2027-03-18';
+
+export interface Stage {
+  company: Company;
+  demo: Demo;
+}
+
+/** Runs `work` on the demo company, on a fixed afternoon, and clears it all away. */
+export async function withStage<T>(
+  work: (stage: Stage) => Promise<T>,
+  { release = false } = {},
+): Promise<T> {
+  const app = await buildApp({ release });
+  const browser = await launchBrowser();
+  const company = await startCompany({
+    browser,
+    appFolder: app.folder,
+    assertEqual: deepStrictEqual,
+  });
+  try {
+    await company.setTime('15:24', THURSDAY);
+    // The demo brings a head office of its own.
+    await company.hr.updateSite(company.site.id, { name: 'City branch' });
+    const demo = {
+      ...company.deps,
+      hr: company.hr,
+      openedAt: company.clock.now(),
+    };
+    await seedCompany(demo);
+    return await work({ company, demo });
+  } finally {
+    await company.close();
+    await Promise.all([browser.close(), app.remove()]);
+  }
+}

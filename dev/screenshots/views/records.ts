@@ -1,0 +1,3 @@
+import type { View } from './view';
+
+export const RECORD_VIEWS: View[] = [];
