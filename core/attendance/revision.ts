@@ -66,7 +66,11 @@ export function revise(
 ): Revision {
   const days = changedDays(before, after);
   const [oldStates, newStates] = [stateChanges(before), stateChanges(after)];
-  const states = differences(oldStates, newStates);
+  const states = differences(oldStates, newStates, {
+    keyOf: state => state.since,
+    same: (a, b) =>
+      a.state === b.state && a.inAt === b.inAt && a.date === b.date,
+  });
   const wasPrivate = privateStretches(oldStates);
   return {
     days: days.after,
@@ -93,7 +97,21 @@ export function changedDays(
   before: readonly Punch[],
   after: readonly Punch[],
 ): Differences<Day> {
-  return differences(deriveDays(before), deriveDays(after));
+  return differences(deriveDays(before), deriveDays(after), {
+    keyOf: day => day.date,
+    same: isSameDay,
+  });
+}
+
+/** A punch that was not altered is the very same object. */
+function isSameDay(a: Day, b: Day): boolean {
+  const pairing = (day: Day) =>
+    JSON.stringify([day.segments, day.strayPunchIds]);
+  return (
+    a.punches.length === b.punches.length &&
+    a.punches.every((punch, index) => punch === b.punches[index]) &&
+    pairing(a) === pairing(b)
+  );
 }
 
 /**
@@ -116,15 +134,22 @@ function freshStarts({ punches, hasEarlier, hasLater }: PunchWindow): number[] {
   ];
 }
 
-function differences<T>(before: T[], after: T[]): Differences<T> {
-  const byText = (items: T[]) =>
-    new Map(items.map(item => [JSON.stringify(item), item]));
-  const onlyIn = (items: Map<string, T>, others: Map<string, T>) =>
-    Array.from(items).flatMap(([text, item]) =>
-      others.has(text) ? [] : [item],
-    );
-  const [old, fresh] = [byText(before), byText(after)];
-  return { before: onlyIn(old, fresh), after: onlyIn(fresh, old) };
+function differences<T>(
+  before: T[],
+  after: T[],
+  { keyOf, same }: { keyOf(item: T): string; same(a: T, b: T): boolean },
+): Differences<T> {
+  const old = new Map(before.map(item => [keyOf(item), item]));
+  const altered: T[] = [];
+  for (const item of after) {
+    const was = old.get(keyOf(item));
+    if (was && same(was, item)) {
+      old.delete(keyOf(item));
+    } else {
+      altered.push(item);
+    }
+  }
+  return { before: Array.from(old.values()), after: altered };
 }
 
 function lost<T>(

@@ -64,9 +64,8 @@ describe('a changed clock', () => {
 
 describe('travel', () => {
   const sighting = (place, since, flags = []) => ({
-    ...place,
-    deviceTime: ago(since),
-    flags,
+    place,
+    punch: { deviceTime: ago(since), flags },
   });
 
   it.each([20 * MINUTE, -20 * MINUTE])(

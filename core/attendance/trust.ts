@@ -2,7 +2,7 @@ import type { CheckedPunch, Evidence } from '../api/attendance';
 import { distanceM } from '../geo/distance';
 import { MAX_ACCURACY_M, type Place } from '../geo/geofence';
 import { HOUR, MINUTE, toMs, type Instant } from '../time/units';
-import { trustFlag, type TrustFlag } from './model';
+import { trustFlag, type Punch, type TrustFlag } from './model';
 import { CLOCK_TOLERANCE_MS } from './status';
 
 export const LATE_UPLOAD_MS = 72 * HOUR;
@@ -16,9 +16,9 @@ const FLIGHT_M_PER_HOUR = 1_100_000;
 const SHORTEST_FLIGHT_MS = HOUR;
 
 /** Where and when another punch of the same employee was made. */
-export interface Sighting extends Place {
-  deviceTime: string;
-  flags: readonly TrustFlag[];
+export interface Sighting {
+  punch: Pick<Punch, 'deviceTime' | 'flags'>;
+  place: Place | null;
 }
 
 export interface Arrival {
@@ -65,16 +65,20 @@ function contradicts(evidence: Evidence, time: number): boolean {
   return (exact ? Math.abs(ahead) : -ahead) > EVIDENCE_TOLERANCE_MS;
 }
 
-function isOutOfReach(punch: CheckedPunch, other: Sighting): boolean {
+function isOutOfReach(sent: CheckedPunch, { punch, place }: Sighting): boolean {
   // A punch whose own place or time is in doubt must not taint an honest one.
-  const doubted = other.flags.some(
+  const doubted = punch.flags.some(
     flag => flag !== 'late_upload' && flag !== 'photo_reused',
   );
-  if (doubted || Math.max(punch.accuracyM, other.accuracyM) > MAX_ACCURACY_M) {
+  if (
+    !place ||
+    doubted ||
+    Math.max(sent.accuracyM, place.accuracyM) > MAX_ACCURACY_M
+  ) {
     return false;
   }
-  const elapsed = Math.abs(toMs(punch.deviceTime) - toMs(other.deviceTime));
+  const elapsed = Math.abs(toMs(sent.deviceTime) - toMs(punch.deviceTime));
   const speed =
     elapsed < SHORTEST_FLIGHT_MS ? GROUND_M_PER_HOUR : FLIGHT_M_PER_HOUR;
-  return distanceM(punch, other) > POSITION_SLACK_M + (speed * elapsed) / HOUR;
+  return distanceM(sent, place) > POSITION_SLACK_M + (speed * elapsed) / HOUR;
 }

@@ -41,7 +41,7 @@ export function memoryAttendanceStore(memory: Memory): AttendanceStore {
   const stateAt = (employeeId: string, at: string) =>
     states.of(employeeId).findLast(({ since }) => since <= at);
 
-  return {
+  const store: AttendanceStore = {
     punches: ids =>
       Promise.all(
         [...new Set(ids)].flatMap(id => punchesById.get(id) ?? []).map(joined),
@@ -61,6 +61,13 @@ export function memoryAttendanceStore(memory: Memory): AttendanceStore {
       const near = all.slice(Math.max(0, start - margin), end + margin);
       return Promise.all(near.map(joined));
     },
+
+    contextOf: async (employeeId, period, margin, punchIds) => ({
+      known: await store.punches(punchIds),
+      around: await store.punchesAround(employeeId, period, margin),
+      sites: await memory.stores.employees.sitesOf(employeeId),
+      faces: await memory.stores.faces.verdicts(employeeId, punchIds),
+    }),
 
     async save(employeeId, added, revision) {
       if (added.some(({ punch }) => punchesById.has(punch.id))) {
@@ -112,4 +119,5 @@ export function memoryAttendanceStore(memory: Memory): AttendanceStore {
         );
     },
   };
+  return store;
 }

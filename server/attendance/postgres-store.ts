@@ -1,45 +1,71 @@
 import type { StateChange } from '@lerem/core/attendance/timeline';
-import { sql as raw } from 'kysely';
+import { CompiledQuery, sql as raw } from 'kysely';
 import type { Sql } from '../database/sql';
 import { savePunches } from './postgres-save';
-import { fromRow, PUNCH_COLUMNS, type PunchRow } from './punch-rows';
-import type { AttendanceStore } from './store';
+import { fromRow, punchRows, type PunchRow } from './punch-rows';
+import type { AttendanceStore, Context } from './store';
 
 const DAYS_AS_JSON = raw.raw(
   `concat('[', string_agg(answer, ',' order by date), ']')`,
 );
 
+// A value in a subquery is hidden from the planner, which then keeps one plan.
+const [FROM, TO] = ['(select $2::timestamptz)', '(select $3::timestamptz)'];
+const IDS = 'any((select $5::uuid[])::uuid[])';
+const OWN = 'select * from punches where employee_id = $1 and device_time';
+
+const AROUND = punchRows(`(
+  (${OWN} < ${FROM} order by device_time desc limit (select $4::integer))
+  union all (${OWN} between ${FROM} and ${TO})
+  union all (${OWN} > ${TO} order by device_time limit (select $4::integer))
+) p`);
+
+const CONTEXT = `
+  select ${AROUND} as around,
+    ${punchRows(`punches p where id = ${IDS}`)} as known, (
+      select coalesce(json_agg(site), '[]') from (
+        select id, name, lat, lng, radius_m as "radiusM"
+        from employee_sites join sites on id = site_id where employee_id = $1
+      ) site
+    ) as sites, (
+      select coalesce(json_agg(face), '[]') from (
+        select punch_id as "punchId", score, reused from private.face_checks
+        where employee_id = $1 and punch_id = ${IDS}
+      ) face
+    ) as faces`;
+
+type ContextRow = Pick<Context, 'sites' | 'faces'> &
+  Record<'known' | 'around', PunchRow[]>;
+
 export function postgresAttendanceStore(sql: Sql): AttendanceStore {
+  async function readPunches(json: string, parameters: unknown[]) {
+    const { rows } = await sql.executeQuery<{ punches: PunchRow[] }>(
+      CompiledQuery.raw(`select ${json} as punches`, parameters),
+    );
+    return rows.flatMap(({ punches }) => punches.map(fromRow));
+  }
+
   return {
-    async punches(ids) {
-      // The subquery hides the list's length, so that one plan serves all.
-      const { rows } = await raw<PunchRow>`
-        select ${PUNCH_COLUMNS} from punches p
-        where p.id = any((select ${ids}::uuid[])::uuid[])
-      `.execute(sql);
-      return rows.map(fromRow);
-    },
+    punches: ids =>
+      readPunches(punchRows('punches p where id = any($1)'), [ids]),
 
-    async proposedBy(requestId) {
-      const { rows } = await raw<PunchRow>`
-        select ${PUNCH_COLUMNS} from punches p where p.request_id = ${requestId}
-      `.execute(sql);
-      return rows.map(fromRow);
-    },
+    proposedBy: requestId =>
+      readPunches(punchRows('punches p where request_id = $1'), [requestId]),
 
-    async punchesAround(employeeId, { from, to }, margin) {
-      const own = raw`select * from punches where employee_id = ${employeeId}`;
-      const { rows } = await raw<PunchRow>`
-        select ${PUNCH_COLUMNS} from (
-          (${own} and device_time < ${from}
-            order by device_time desc limit ${raw.lit(margin)})
-          union all (${own} and device_time between ${from} and ${to})
-          union all (${own} and device_time > ${to}
-            order by device_time limit ${raw.lit(margin)})
-        ) p
-        order by p.device_time
-      `.execute(sql);
-      return rows.map(fromRow);
+    punchesAround: (employeeId, { from, to }, margin) =>
+      readPunches(AROUND, [employeeId, from, to, margin]),
+
+    async contextOf(employeeId, { from, to }, margin, punchIds) {
+      const { rows } = await sql.executeQuery<ContextRow>(
+        CompiledQuery.raw(CONTEXT, [employeeId, from, to, margin, punchIds]),
+      );
+      const { known, around, sites, faces } = rows[0] as ContextRow;
+      return {
+        known: known.map(fromRow),
+        around: around.map(fromRow),
+        sites,
+        faces,
+      };
     },
 
     save: (employeeId, punches, revision) =>

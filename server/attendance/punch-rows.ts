@@ -1,11 +1,12 @@
 import type { RequestStatus } from '@lerem/core/api/decisions';
 import { proposalStatus } from '@lerem/core/attendance/correction';
 import type { Punch } from '@lerem/core/attendance/model';
-import { sql as raw } from 'kysely';
+import { toIso } from '@lerem/core/time/units';
 import type { NewPunch, StoredPunch } from './store';
 
 export interface PunchRow extends Omit<Punch, 'syncStatus' | 'proposal'> {
   employeeId: string;
+  receivedAt: string;
   lat: number | null;
   lng: number;
   accuracyM: number;
@@ -14,18 +15,21 @@ export interface PunchRow extends Omit<Punch, 'syncStatus' | 'proposal'> {
   requestStatus: RequestStatus;
 }
 
-/** A `PunchRow`, from the punches named `p`. */
-export const PUNCH_COLUMNS = raw.raw(`
-  p.id, p.employee_id as "employeeId", p.kind, p.device_time as "deviceTime",
-  p.timezone, p.date, p.lat, p.lng, p.accuracy_m as "accuracyM",
-  p.site_id as "siteId", p.face_status as "faceStatus",
-  p.place_fault as "placeFault", p.created_offline as "createdOffline",
-  p.received_at as "receivedAt", p.flags,
-  p.request_id as "requestId", p.proposed_at as "proposedAt",
-  (select status from general_requests where id = p.request_id) as "requestStatus",
-  (select outcome from punch_reviews where punch_id = p.id) as review,
-  (select request_id from withdrawn_punches where punch_id = p.id) is not null as withdrawn
-`);
+/** SQL for a JSON array of `PunchRow`s, oldest first, from the punches `p`. */
+export function punchRows(from: string): string {
+  return `(select array_to_json(array(select punch from (
+    select p.id, p.employee_id as "employeeId", p.kind,
+      p.device_time as "deviceTime", p.timezone, p.date,
+      p.lat, p.lng, p.accuracy_m as "accuracyM", p.site_id as "siteId",
+      p.face_status as "faceStatus", p.place_fault as "placeFault",
+      p.created_offline as "createdOffline", p.received_at as "receivedAt",
+      p.flags, p.request_id as "requestId", p.proposed_at as "proposedAt",
+      (select status from general_requests where id = p.request_id) as "requestStatus",
+      (select outcome from punch_reviews where punch_id = p.id) as review,
+      (select true from withdrawn_punches where punch_id = p.id) is true as withdrawn
+    from ${from} order by p.device_time
+  ) punch)))`;
+}
 
 export function fromRow(row: PunchRow): StoredPunch {
   const { employeeId, lat, lng, accuracyM, requestId, proposedAt } = row;
@@ -35,7 +39,7 @@ export function fromRow(row: PunchRow): StoredPunch {
     punch: {
       id: row.id,
       kind: row.kind,
-      deviceTime: row.deviceTime,
+      deviceTime: toIso(row.deviceTime),
       timezone: row.timezone,
       date: row.date,
       siteId: row.siteId,
@@ -43,10 +47,14 @@ export function fromRow(row: PunchRow): StoredPunch {
       syncStatus: row.placeFault ? 'failed' : 'synced',
       placeFault: row.placeFault,
       createdOffline: row.createdOffline,
-      receivedAt: row.receivedAt,
+      receivedAt: toIso(row.receivedAt),
       flags: row.flags,
       proposal: requestId
-        ? { requestId, proposedAt, status: proposalStatus(row.requestStatus) }
+        ? {
+            requestId,
+            proposedAt: toIso(proposedAt),
+            status: proposalStatus(row.requestStatus),
+          }
         : null,
       review: row.review,
       withdrawn: row.withdrawn,

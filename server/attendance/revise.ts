@@ -5,37 +5,39 @@ import type { Stores } from '../database/database';
 import { ApiError } from '../http/api-error';
 import type { NewPunch, Period, StoredPunch } from './store';
 
-/** About three days of punches, which is nearly always enough. */
-const FIRST_MARGIN = 14;
+/** Two days of punches and a little more, which is nearly always enough. */
+export const FIRST_MARGIN = 10;
 
 export function periodOf(instants: readonly Instant[]): Period {
   const times = instants.map(toMs);
   return { from: toIso(Math.min(...times)), to: toIso(Math.max(...times)) };
 }
 
-/** Enough of an employee's punches to work out what a change to some does. */
+/**
+ * Enough of an employee's punches to work out what a change to some does.
+ * `atHand` spares the first read, for a caller that has made it.
+ */
 export async function neighboursOf(
-  stores: Stores,
+  { attendance }: Stores,
   employeeId: string,
   changed: readonly Punch[],
+  atHand?: { period: Period; around: StoredPunch[] },
 ): Promise<StoredPunch[]> {
   if (changed.length === 0) {
     return [];
   }
-  const period = periodOf(changed.map(punch => punch.deviceTime));
-  for (let margin = FIRST_MARGIN; ; margin *= 4) {
-    const stored = await stores.attendance.punchesAround(
-      employeeId,
-      period,
-      margin,
-    );
-    const punches = punchesOf(stored);
+  const period =
+    atHand?.period ?? periodOf(changed.map(punch => punch.deviceTime));
+  let around = atHand?.around;
+  for (let margin = FIRST_MARGIN; ; margin *= 3, around = undefined) {
+    around ??= await attendance.punchesAround(employeeId, period, margin);
+    const punches = punchesOf(around);
     const earlier = punches.filter(punch => punch.deviceTime < period.from);
     const later = punches.filter(punch => punch.deviceTime > period.to);
     const hasEarlier = earlier.length === margin;
     const hasLater = later.length === margin;
     if (covers({ punches, hasEarlier, hasLater }, changed)) {
-      return stored;
+      return around;
     }
   }
 }

@@ -2,8 +2,9 @@ import type { Evidence } from '@lerem/core/api/attendance';
 import type { Punch } from '@lerem/core/attendance/model';
 import type { Revision } from '@lerem/core/attendance/revision';
 import type { StateChange } from '@lerem/core/attendance/timeline';
-import type { Place } from '@lerem/core/geo/geofence';
+import type { Place, Site } from '@lerem/core/geo/geofence';
 import type { DateRange } from '@lerem/core/time/dates';
+import type { Verdict } from '../face/store';
 
 /** Instants, with both ends included. */
 export interface Period {
@@ -20,6 +21,15 @@ export interface StoredPunch {
 
 export interface NewPunch extends StoredPunch {
   evidence?: Evidence;
+}
+
+/** All that it takes to judge punches as they arrive. */
+export interface Context {
+  /** The stored punches with their ids, whoever they belong to. */
+  known: StoredPunch[];
+  around: StoredPunch[];
+  sites: Site[];
+  faces: Pick<Verdict, 'punchId' | 'score' | 'reused'>[];
 }
 
 export interface Review {
@@ -40,6 +50,13 @@ export interface AttendanceStore {
     period: Period,
     margin: number,
   ): Promise<StoredPunch[]>;
+  /** In one round trip, since every punch asks. */
+  contextOf(
+    employeeId: string,
+    period: Period,
+    margin: number,
+    punchIds: string[],
+  ): Promise<Context>;
   /** False if a punch's id is taken, and the transaction must not commit. */
   save(
     employeeId: string,

@@ -5,11 +5,7 @@ import {
 } from '@lerem/core/api/attendance';
 import type { Day } from '@lerem/core/attendance/model';
 import { pairPunches } from '@lerem/core/attendance/pairing';
-import {
-  isProposed,
-  queuedPunch,
-  type SentPunch,
-} from '@lerem/core/attendance/sent';
+import { isProposed, type SentPunch } from '@lerem/core/attendance/sent';
 import { isInFuture } from '@lerem/core/attendance/trust';
 import { toIso } from '@lerem/core/time/units';
 import { z } from 'zod';
@@ -17,9 +13,15 @@ import type { Stores } from '../database/database';
 import type { Employee } from '../employees/store';
 import { openRequest } from '../requests/open';
 import { proposalForm } from './proposal-form';
-import { applyChange, neighboursOf, punchesOf } from './revise';
-import type { NewPunch } from './store';
-import { judgePunches, refusal, resultOf } from './verdicts';
+import {
+  applyChange,
+  FIRST_MARGIN,
+  neighboursOf,
+  periodOf,
+  punchesOf,
+} from './revise';
+import type { NewPunch, Period } from './store';
+import { judgePunches, refusal, resultOf, type Facts } from './verdicts';
 
 /** As much as can be told of any item, however malformed. */
 const outline = z
@@ -41,10 +43,19 @@ export async function syncPunches(
 ): Promise<PunchResult[]> {
   const read = items.map(readItem);
   const valid = read.flatMap(({ sent }) => sent ?? []);
-  const results = new Map<string, PunchResult>();
+  if (valid.length === 0) {
+    return read.map(({ id }) => refusal(id, 'invalid_input'));
+  }
+  const period = periodOf(valid.map(({ deviceTime }) => deviceTime));
+  const context = await stores.attendance.contextOf(
+    employee.id,
+    period,
+    FIRST_MARGIN,
+    valid.map(({ id }) => id),
+  );
 
-  const known = await stores.attendance.punches(valid.map(({ id }) => id));
-  for (const { employeeId, punch } of known) {
+  const results = new Map<string, PunchResult>();
+  for (const { employeeId, punch } of context.known) {
     const own = employeeId === employee.id;
     results.set(
       punch.id,
@@ -65,7 +76,8 @@ export async function syncPunches(
     }
   }
 
-  const added = await addPunches(stores, employee, [...fresh.values()], now);
+  const facts = { ...context, employee, period, now };
+  const added = await addPunches(stores, [...fresh.values()], facts);
   for (const { punch } of added) {
     results.set(punch.id, resultOf(punch));
   }
@@ -98,23 +110,21 @@ async function proposalFault(
 
 async function addPunches(
   stores: Stores,
-  employee: Employee,
   sent: SentPunch[],
-  now: number,
+  facts: Facts & { period: Period },
 ): Promise<NewPunch[]> {
   if (sent.length === 0) {
     return [];
   }
+  const { employee, now } = facts;
   const ids = sent.map(({ id }) => id);
-  const queued = sent.map(punch => queuedPunch(punch, employee.timezone));
-  const neighbours = await neighboursOf(stores, employee.id, queued);
-  const added = judgePunches(sent, {
-    employee,
-    sites: await stores.employees.sitesOf(employee.id),
-    faces: await stores.faces.verdicts(employee.id, ids),
-    neighbours,
-    now,
-  });
+  const added = judgePunches(sent, facts);
+  const neighbours = await neighboursOf(
+    stores,
+    employee.id,
+    punchesOf(added),
+    facts,
+  );
 
   const proposals = sent.filter(isProposed);
   if (proposals.length > 0) {

@@ -8,29 +8,24 @@ import {
   type SentPunch,
 } from '@lerem/core/attendance/sent';
 import { trustFlags, type Sighting } from '@lerem/core/attendance/trust';
-import type { Site } from '@lerem/core/geo/geofence';
 import { toIso, toMs } from '@lerem/core/time/units';
 import type { Employee } from '../employees/store';
-import type { Verdict } from '../face/store';
-import type { NewPunch, StoredPunch } from './store';
+import type { Context, NewPunch } from './store';
 
 /** What the server knows for itself, since it trusts no phone. */
-export interface Facts {
+export interface Facts extends Context {
   employee: Employee;
-  sites: Site[];
-  faces: Verdict[];
-  neighbours: StoredPunch[];
   now: number;
 }
 
 /** Oldest first, so that each punch is held against those before it. */
 export function judgePunches(sent: SentPunch[], facts: Facts): NewPunch[] {
-  const sightings = facts.neighbours.flatMap(sightingsOf);
+  const others = [...facts.around];
   return sent
     .toSorted((a, b) => toMs(a.deviceTime) - toMs(b.deviceTime))
     .map(punch => {
-      const judged = judge(punch, facts, sightings);
-      sightings.push(...sightingsOf(judged));
+      const judged = judge(punch, facts, others);
+      others.push(judged);
       return judged;
     });
 }
@@ -72,10 +67,4 @@ function judge(
     place: { lat: sent.lat, lng: sent.lng, accuracyM: sent.accuracyM },
     evidence: sent.evidence,
   };
-}
-
-function sightingsOf({ punch, place }: StoredPunch): Sighting[] {
-  return place
-    ? [{ ...place, deviceTime: punch.deviceTime, flags: punch.flags }]
-    : [];
 }

@@ -1,7 +1,7 @@
 import type { LocationPoint } from '@lerem/core/api/attendance';
 import type { SharedPoint } from '@lerem/core/attendance/sharing';
 import { toIso } from '@lerem/core/time/units';
-import { sql as raw } from 'kysely';
+import { CompiledQuery, sql as raw } from 'kysely';
 import type { Sql } from '../database/sql';
 import type { LocationStore } from './store';
 
@@ -11,6 +11,12 @@ const NO_ID = '00000000-0000-0000-0000-000000000000';
 
 /** PostgreSQL reads `Infinity` and `-Infinity` as instants. */
 const bound = (ms: number) => (Number.isFinite(ms) ? toIso(ms) : String(ms));
+
+/** The subqueries hide the bounds from the planner, which then keeps one plan. */
+const DELETE_WITHIN = `
+  delete from private.location_points where employee_id = $1
+    and recorded_at >= (select $2::timestamptz)
+    and recorded_at < (select $3::timestamptz)`;
 
 export function postgresLocationStore(sql: Sql): LocationStore {
   return {
@@ -45,11 +51,13 @@ export function postgresLocationStore(sql: Sql): LocationStore {
     },
 
     async deleteWithin(employeeId, { from, until }) {
-      await raw`
-        delete from private.location_points
-        where employee_id = ${employeeId}
-          and recorded_at >= ${bound(from)} and recorded_at < ${bound(until)}
-      `.execute(sql);
+      await sql.executeQuery(
+        CompiledQuery.raw(DELETE_WITHIN, [
+          employeeId,
+          bound(from),
+          bound(until),
+        ]),
+      );
     },
 
     async deleteBefore(instant, cursor) {
