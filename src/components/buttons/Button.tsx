@@ -30,7 +30,7 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export const Button = memo(function Button({
+function ThemedButton({
   label,
   onPress,
   variant = 'primary',
@@ -75,7 +75,9 @@ export const Button = memo(function Button({
       </Text>
     </Ripple>
   );
-});
+}
+
+export const Button = memo(ThemedButton);
 
 const styles = StyleSheet.create({
   pill: {

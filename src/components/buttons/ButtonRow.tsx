@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../themes/metrics';
 
-/** Two buttons side by side, or stacked when their labels need the width. */
+/** Two buttons or pickers side by side, or stacked when their labels need the width. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
     <View style={styles.row}>

@@ -29,7 +29,7 @@ export function FaceCamera({ camera }: { camera: CameraProps | null }) {
       <View aria-hidden style={StyleSheet.absoluteFill}>
         {camera && <Camera {...camera} />}
       </View>
-      {width > 0 && (
+      {camera && width > 0 && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width={width} height={height}>
             <Path
@@ -40,7 +40,7 @@ export function FaceCamera({ camera }: { camera: CameraProps | null }) {
             <Path
               d={oval}
               fill="none"
-              stroke={camera ? colors.primary : colors.border}
+              stroke={colors.primary}
               strokeWidth={4}
             />
           </Svg>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useDevice } from '../../hooks/useRuntime';
 import type { Remote } from '../../types/remote';
@@ -12,7 +12,7 @@ export function LastUpdated({ remote }: { remote: Remote<unknown> }) {
   const { clock } = useDevice();
   const { updatedAt, offline, failure } = remote;
   return (
-    <View>
+    <View style={styles.line}>
       {offline || failure ? (
         <Text variant="caption" weight="medium" tone="waiting" centered>
           {t(offline ? 'common.offline' : 'common.refreshFailed')}
@@ -28,3 +28,12 @@ export function LastUpdated({ remote }: { remote: Remote<unknown> }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 8,
+  },
+});

@@ -14,7 +14,7 @@ interface Props extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
-export const Input = memo(function Input({
+function ThemedInput({
   label,
   error,
   hint,
@@ -61,7 +61,9 @@ export const Input = memo(function Input({
       </View>
     </Field>
   );
-});
+}
+
+export const Input = memo(ThemedInput);
 
 const styles = StyleSheet.create({
   input: {

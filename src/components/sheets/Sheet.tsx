@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
   ScrollView,
   StyleSheet,
+  View,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -66,7 +68,10 @@ export function Sheet({
           <Pressable
             role="button"
             aria-label={t('common.close')}
-            onPress={() => onClose()}
+            // A tap meant to put the keyboard away must not lose what was typed.
+            onPress={() =>
+              Keyboard.isVisible() ? Keyboard.dismiss() : onClose()
+            }
             style={[styles.outside, { minHeight: insets.top + TOUCH_TARGET }]}
           />
           <SheetPanel onPulledDown={onClose}>
@@ -79,7 +84,9 @@ export function Sheet({
               ]}
             >
               {picture}
-              <Headline title={title} body={body} />
+              <View style={styles.headline}>
+                <Headline title={title} body={body} />
+              </View>
               {children}
             </ScrollView>
           </SheetPanel>
@@ -93,5 +100,6 @@ export function Sheet({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   outside: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  headline: { marginBottom: 6 },
   content: { gap: 12, paddingHorizontal: GUTTER + 4 },
 });

@@ -13,7 +13,7 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export const Text = memo(function Text({
+function ThemedText({
   variant = 'body',
   weight,
   tone = 'text',
@@ -39,7 +39,9 @@ export const Text = memo(function Text({
       ]}
     />
   );
-});
+}
+
+export const Text = memo(ThemedText);
 
 function holdsArabicScript(children: ReactNode): boolean {
   return Children.toArray(children).some(

@@ -4,14 +4,11 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
-import { Page } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
-import { Row } from '../../components/rows/Row';
-import { RowGroup } from '../../components/rows/RowGroup';
-import { Text } from '../../components/text/Text';
 import { useAskPermissions } from '../../hooks/useAskPermissions';
 import { useBusy } from '../../hooks/useBusy';
 import type { ScreenProps } from '../../types/navigation';
+import { Explainer } from './Explainer';
 
 const PERMISSIONS = [
   ['camera', Camera],
@@ -42,20 +39,14 @@ export function PermissionsScreen({
       title={t('permissions.title')}
       footer={<Button label={t('common.continue')} busy={busy} onPress={ask} />}
     >
-      <Page>
-        <Text tone="muted">{t('permissions.intro')}</Text>
-        <RowGroup>
-          {PERMISSIONS.map(([name, icon]) => (
-            <Row
-              key={name}
-              icon={icon}
-              iconTone="good"
-              title={t(`permissions.${name}.title`)}
-              detail={t(`permissions.${name}.body`)}
-            />
-          ))}
-        </RowGroup>
-      </Page>
+      <Explainer
+        intro={t('permissions.intro')}
+        points={PERMISSIONS.map(([name, icon]) => ({
+          icon,
+          title: t(`permissions.${name}.title`),
+          detail: t(`permissions.${name}.body`),
+        }))}
+      />
     </Screen>
   );
 }

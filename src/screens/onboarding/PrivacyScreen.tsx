@@ -9,14 +9,11 @@ import {
   POINT_RETENTION_DAYS,
 } from '@lerem/core/retention';
 import { Button } from '../../components/buttons/Button';
-import { Page } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
-import { Row } from '../../components/rows/Row';
-import { RowGroup } from '../../components/rows/RowGroup';
-import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useProfile } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../types/navigation';
+import { Explainer } from './Explainer';
 
 const TOPICS = [
   ['reference', ScanFace],
@@ -47,20 +44,14 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
         )
       }
     >
-      <Page>
-        <Text tone="muted">{t('privacy.intro')}</Text>
-        <RowGroup>
-          {TOPICS.map(([topic, icon]) => (
-            <Row
-              key={topic}
-              icon={icon}
-              iconTone="good"
-              title={t(`privacy.${topic}.title`)}
-              detail={t(`privacy.${topic}.body`, periods)}
-            />
-          ))}
-        </RowGroup>
-      </Page>
+      <Explainer
+        intro={t('privacy.intro')}
+        points={TOPICS.map(([topic, icon]) => ({
+          icon,
+          title: t(`privacy.${topic}.title`),
+          detail: t(`privacy.${topic}.body`, periods),
+        }))}
+      />
     </Screen>
   );
 }

@@ -10,7 +10,11 @@ export function ForgotLink() {
   const [open, setOpen] = useState(false);
   return (
     <View style={styles.link}>
-      <TextButton label={t('forgotten.open')} onPress={() => setOpen(true)} />
+      <TextButton
+        tone="muted"
+        label={t('forgotten.open')}
+        onPress={() => setOpen(true)}
+      />
       <ForgottenClockOutSheet visible={open} onClose={() => setOpen(false)} />
     </View>
   );

@@ -71,5 +71,5 @@ export function Greeting({ status }: { status: ShiftStatus | undefined }) {
 const styles = StyleSheet.create({
   greeting: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   avatar: { alignItems: 'flex-start', justifyContent: 'center' },
-  words: { flex: 1 },
+  words: { flex: 1, marginEnd: 6 },
 });

@@ -20,6 +20,7 @@ const CIRCLE = {
 const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;
 /** The ring grows with the text, until it fills the narrowest phone. */
 const MAX_SCALE = 1.5;
+const TEN_HOURS = 600;
 
 export function ProgressRing({ today }: { today: TodayView }) {
   const { t } = useTranslation();
@@ -59,7 +60,11 @@ export function ProgressRing({ today }: { today: TodayView }) {
       >
         {t(`shiftState.${state}`)}
       </Text>
-      <Text variant="display" maxFontSizeMultiplier={MAX_SCALE}>
+      <Text
+        variant="display"
+        maxFontSizeMultiplier={MAX_SCALE}
+        style={worked >= TEN_HOURS && styles.longTotal}
+      >
         {format.duration(worked)}
       </Text>
       <Text variant="small" tone="muted" maxFontSizeMultiplier={MAX_SCALE}>
@@ -72,5 +77,6 @@ export function ProgressRing({ today }: { today: TodayView }) {
 }
 
 const styles = StyleSheet.create({
+  longTotal: { fontSize: 24 },
   ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
 });
