@@ -35,6 +35,9 @@ test('tells approximate location from precise', async () => {
   owner.allows = ['location', 'always'];
   expect(await permissions.request('location')).toBe('approximate');
   expect(await permissions.check('backgroundLocation')).toBe('approximate');
+  expect(
+    NativeModules.RNPermissions.requestLocationAccuracy.mock.calls,
+  ).toEqual(android ? [] : [['Punch']]);
 });
 
 test('location in use is not location in the background', async () => {

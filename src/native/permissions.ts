@@ -5,6 +5,7 @@ import {
   checkMultiple,
   checkNotifications,
   openSettings,
+  requestLocationAccuracy,
   requestMultiple,
   requestNotifications,
   type PermissionStatus as LibraryStatus,
@@ -63,9 +64,14 @@ const androidLocation: Reader = async ask => {
 const iosLocation: Reader = async ask => {
   const statuses = await lookUp(ask)([IOS.LOCATION_WHEN_IN_USE]);
   const status = STATUSES[statuses[IOS.LOCATION_WHEN_IN_USE]];
-  return status === 'granted' && (await checkLocationAccuracy()) === 'reduced'
-    ? 'approximate'
-    : status;
+  if (status !== 'granted') {
+    return status;
+  }
+  if (ask) {
+    // It prompts only if precision is off, and rejects if iOS will not prompt.
+    await requestLocationAccuracy({ purposeKey: 'Punch' }).catch(() => {});
+  }
+  return (await checkLocationAccuracy()) === 'full' ? 'granted' : 'approximate';
 };
 
 const location = Platform.OS === 'ios' ? iosLocation : androidLocation;

@@ -22,7 +22,7 @@ async function openStore(): Promise<KeyValueStore> {
   await privateFolder('mmkv').prepare();
   const store = createMMKV({
     id: STORE_ID,
-    encryptionKey: existsMMKV(STORE_ID) ? await savedKey() : await firstKey(),
+    encryptionKey: await encryptionKey(),
     encryptionType: 'AES-256',
     recoveryStrategy: 'recover-on-error',
   });
@@ -34,18 +34,21 @@ async function openStore(): Promise<KeyValueStore> {
   };
 }
 
-/** MMKV accepts a wrong key and then writes over the data, outbox and all. */
-async function savedKey() {
-  const key = await storageSecret.read();
-  if (!key) {
+async function encryptionKey() {
+  const saved = await storageSecret.read();
+  if (!existsMMKV(STORE_ID)) {
+    // The iOS keychain outlives a reinstall; the old session must not.
+    await sessionSecret.clear();
+    return saved ?? newKey();
+  }
+  if (!saved) {
+    // MMKV would accept a new key and write over the data, outbox and all.
     throw new Error('The storage key is not in the keychain.');
   }
-  return key;
+  return saved;
 }
 
-async function firstKey() {
-  // The iOS keychain outlives a reinstall; the last owner's session must not.
-  await sessionSecret.clear();
+async function newKey() {
   // 24 bytes make the 32 ASCII characters that MMKV takes at most.
   const bytes = crypto.getRandomValues(new Uint8Array(24));
   const key = btoa(String.fromCharCode(...bytes));

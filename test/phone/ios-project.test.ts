@@ -69,9 +69,13 @@ test("has a scene, which starts the entry's component", () => {
 });
 
 test.each(['en', 'ar', 'ckb'])('explains every permission in %s', language => {
-  const purposes = Object.keys(info).filter(key =>
-    key.endsWith('UsageDescription'),
-  );
+  const english = {
+    ...Object.fromEntries(
+      Object.entries(info).filter(([key]) => key.endsWith('UsageDescription')),
+    ),
+    ...info.NSLocationTemporaryUsageDescriptionDictionary,
+  };
+  const purposes = Object.keys(english);
   const strings = read(`ios/Lerem/${language}.lproj/InfoPlist.strings`);
   const texts = [...strings.matchAll(/^"(\w+)" = "([^"]+)";$/gm)];
 
@@ -80,12 +84,13 @@ test.each(['en', 'ar', 'ckb'])('explains every permission in %s', language => {
       'NSCameraUsageDescription',
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'Punch',
     ]),
   );
   expect(info.CFBundleLocalizations).toContain(language);
   expect(texts.map(([, key]) => key).sort()).toEqual(purposes);
   for (const [, key, text] of texts) {
-    expect(text === info[key]).toBe(language === 'en');
+    expect(text === english[key]).toBe(language === 'en');
   }
 });
 

@@ -57,5 +57,6 @@ NativeModules.RNPermissions = {
     }
     return owner.allows.includes('precise') ? 'full' : 'reduced';
   },
+  requestLocationAccuracy: jest.fn(async () => {}),
   openSettings: jest.fn(async () => {}),
 };
