@@ -22,7 +22,7 @@ import { logCalls } from './http/call-log';
 import { answerError } from './http/errors';
 import { createGate } from './http/gate';
 import { addHeaders } from './http/headers';
-import { MAX_JSON_BYTES, MAX_PHOTO_BYTES } from './http/limits';
+import { MAX_PHOTO_BYTES } from './http/limits';
 import { serveOpenApi } from './http/openapi';
 import { leaveRoutes } from './leave/routes';
 import { locationRoutes } from './locations/routes';
@@ -64,7 +64,6 @@ export async function buildApp(
     loggerInstance: log,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: deps.settings.trustedProxies,
-    bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 30 * SECOND,
     // Fastify's own 503 is not in the API's format; calls are served instead.
     return503OnClosing: false,

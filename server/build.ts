@@ -45,7 +45,10 @@ async function lockDependencies() {
     version: server.version,
     type: 'module',
     engines: project.engines,
-    scripts: { migrate: 'node migrate.js', server: 'node main.js' },
+    scripts: {
+      migrate: project.scripts.migrate.replace('server/dist/', ''),
+      server: project.scripts.server.replace('server/dist/', ''),
+    },
     dependencies,
     overrides: { 'light-my-request': project.overrides['light-my-request'] },
   });

@@ -63,10 +63,16 @@ export type AppSettings = z.output<typeof appSettings>;
 
 const databaseSettings = z.object({
   DATABASE_URL: z
-    .url({
-      protocol: /^postgres(ql)?$/,
-      error: 'expected an address such as postgres://user:password@host/lerem',
-    })
+    .string()
+    // psql takes a user with no host, which is not a valid URL.
+    .overwrite(address => address.replace('@/', '@localhost/'))
+    .check(
+      z.url({
+        protocol: /^postgres(ql)?$/,
+        error:
+          'expected an address such as postgres://user:password@host/lerem',
+      }),
+    )
     .transform(withUser),
 });
 
@@ -114,7 +120,7 @@ function read<T>(schema: z.ZodType<T>, env: Env): T {
     const name = String(path[0]);
     return given[name] ? `${name}: ${message}` : `${name} is not set`;
   });
-  throw new Error(faults.join('\n'));
+  throw new Error([...new Set(faults)].join('\n'));
 }
 
 /** The settings that routes and services read. */

@@ -16,7 +16,12 @@ import { locationJobs } from './locations/jobs';
 import { smtpMailer } from './mail/smtp-mailer';
 import type { Settings } from './settings';
 
-const JOBS = [...authJobs, ...locationJobs, ...faceJobs, ...attachmentJobs];
+export const JOBS = [
+  ...authJobs,
+  ...locationJobs,
+  ...faceJobs,
+  ...attachmentJobs,
+];
 
 /** Below the 15 seconds that a phone waits. */
 const CALL_TIMEOUTS = {

@@ -2,18 +2,21 @@ import { randomInt } from 'node:crypto';
 import { SECOND } from '@lerem/core/time/units';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from './api-error';
-import { MAX_JSON_BYTES, tooLarge } from './limits';
+import { tooLarge, unsupportedType } from './limits';
 
-function toRefusal(error: FastifyError | ApiError): ApiError {
+function toRefusal(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
   const { statusCode = 500, message } = error;
   if (statusCode === 413) {
-    return tooLarge('body', MAX_JSON_BYTES);
+    return tooLarge('body', request.routeOptions.bodyLimit);
   }
   if (statusCode === 415) {
-    return new ApiError('unsupported_type', message);
+    return unsupportedType();
   }
   return statusCode < 500
     ? new ApiError('invalid_input', message)
@@ -25,9 +28,16 @@ export function answerError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { status, code, message, cause, retryAfterMs } = toRefusal(error);
+  const { status, code, message, cause, retryAfterMs } = toRefusal(
+    error,
+    request,
+  );
   if (status >= 500 && cause) {
-    request.log.error({ err: cause, route: request.routeOptions.url }, message);
+    const level = code === 'internal' ? 'error' : 'warn';
+    request.log[level](
+      { err: cause, route: request.routeOptions.url },
+      message,
+    );
   }
   if (retryAfterMs !== undefined) {
     reply.header('retry-after', Math.ceil(retryAfterMs / SECOND));

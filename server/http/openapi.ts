@@ -1,4 +1,13 @@
 import swagger from '@fastify/swagger';
+import {
+  checkedPunch,
+  locationPoint,
+  MAX_POINTS_PER_CALL,
+  MAX_PUNCHES_PER_CALL,
+  proposedPunch,
+  syncLocations,
+  syncPunches,
+} from '@lerem/core/api/attendance';
 import type { Access, Endpoint } from '@lerem/core/api/endpoint';
 import { errorBody } from '@lerem/core/api/errors';
 import type { FastifyInstance, FastifySchema } from 'fastify';
@@ -13,9 +22,28 @@ const CALLERS: Record<Access, string> = {
 
 const file = z.string().meta({ format: 'binary' });
 
+/** A batch takes any item, so that a bad one fails alone. These are the good ones. */
+const BATCHES = new Map<Endpoint, z.ZodType>([
+  [
+    syncPunches,
+    z.object({
+      punches: z
+        .array(z.union([checkedPunch, proposedPunch]))
+        .max(MAX_PUNCHES_PER_CALL),
+    }),
+  ],
+  [
+    syncLocations,
+    z.object({ points: z.array(locationPoint).max(MAX_POINTS_PER_CALL) }),
+  ],
+]);
+
 function describe(endpoint: Endpoint): FastifySchema {
   const { access, params, query, photoForm, response = file } = endpoint;
-  const body = photoForm?.extend({ photo: file }) ?? endpoint.body;
+  const body =
+    photoForm?.extend({ photo: file }) ??
+    BATCHES.get(endpoint) ??
+    endpoint.body;
   const input = (schema?: z.ZodType) =>
     schema && z.toJSONSchema(schema, { io: 'input' });
   return {

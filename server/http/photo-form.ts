@@ -1,7 +1,7 @@
 import type {} from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from './api-error';
-import { MAX_PHOTO_BYTES, tooLarge } from './limits';
+import { MAX_PHOTO_BYTES, tooLarge, unsupportedType } from './limits';
 
 const limits = {
   files: 1,
@@ -42,7 +42,7 @@ export function photoBytes(request: FastifyRequest): number {
 
 export function checkPhotoHeaders(request: FastifyRequest): void {
   if (!request.isMultipart()) {
-    throw new ApiError('unsupported_type', 'Expected multipart/form-data.');
+    throw unsupportedType();
   }
   if (photoBytes(request) > MAX_PHOTO_BYTES) {
     throw tooLarge('photo', MAX_PHOTO_BYTES);

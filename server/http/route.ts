@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Employee } from '../employees/store';
 import { checkInput } from './check-input';
 import type { Gate } from './gate';
-import { checkNesting } from './limits';
+import { checkJsonBody, maxJsonBytes } from './limits';
 import { checkPhotoHeaders, photoBytes, readPhotoForm } from './photo-form';
 
 declare module 'fastify' {
@@ -54,7 +54,9 @@ export function route<E extends Endpoint>(
     reply: FastifyReply,
     form?: { fields: unknown; photo: Buffer },
   ) {
-    checkNesting(request.body);
+    if (!form) {
+      checkJsonBody(request);
+    }
     const call = {
       params: checkInput(params, request.params),
       query: checkInput(query, request.query),
@@ -91,6 +93,7 @@ export function route<E extends Endpoint>(
   app.route({
     method,
     url: path,
+    bodyLimit: maxJsonBytes(path),
     config: { endpoint },
     handler: photoForm ? answerWithPhoto : answer,
   });

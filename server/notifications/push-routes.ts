@@ -9,6 +9,7 @@ import type { FastifyInstance } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
 import { authenticate } from '../auth/sessions';
 import type { Deps } from '../deps';
+import { ApiError } from '../http/api-error';
 import { keepAlive } from './heartbeat';
 import { closeFor, createPushHub, TRY_AGAIN_LATER } from './push-hub';
 
@@ -49,7 +50,7 @@ export function pushRoutes(app: FastifyInstance, deps: Deps): void {
     }
   }
 
-  app.get(PUSH_PATH, { websocket: true }, socket => {
+  function wsHandler(socket: WebSocket) {
     if (app.websocketServer.clients.size > MAX_SOCKETS) {
       socket.close(TRY_AGAIN_LATER);
       return;
@@ -60,5 +61,17 @@ export function pushRoutes(app: FastifyInstance, deps: Deps): void {
       clearTimeout(silence);
       greet(socket, data).catch(error => closeFor(error, socket, app.log));
     });
+  }
+
+  app.route({
+    method: 'GET',
+    url: PUSH_PATH,
+    wsHandler,
+    handler() {
+      throw new ApiError(
+        'invalid_input',
+        'Expected a WebSocket. A proxy must pass the Upgrade header on.',
+      );
+    },
   });
 }
