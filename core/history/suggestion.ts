@@ -1,0 +1,79 @@
+import type { Calendar, Shift } from '../api/calendar';
+import type { Day, Segment } from '../attendance/model';
+import { turnoutOf } from '../schedule/turnout';
+import { toMs } from '../time/units';
+import { replacing, type Draft, type DraftPunch } from './draft';
+import {
+  awaitsApproval,
+  lacksClockOut,
+  openRefusals,
+  unpairedPunches,
+} from './findings';
+
+/**
+ * The likeliest correction of a day: refused punches made again, and missing
+ * ones at their scheduled times. `segments` include the neighbouring days'.
+ */
+export function suggestCorrection(
+  day: Day,
+  plan: Calendar,
+  segments: readonly Segment[],
+  now: number,
+): Draft {
+  if (awaitsApproval(day)) {
+    return { add: [], setAside: [] };
+  }
+  const shiftFrom = (start: string) =>
+    plan.shifts.find(shift => toMs(shift.endsAt) > toMs(start));
+  const shiftUntil = (end: string) =>
+    plan.shifts.filter(shift => toMs(shift.startsAt) < toMs(end)).at(-1);
+  const isFree = (from: string, to: string) =>
+    toMs(to) <= now &&
+    !segments
+      .flatMap(({ start, end }) => [start, end ?? start])
+      .some(time => toMs(from) < toMs(time) && toMs(time) < toMs(to));
+
+  const refused = openRefusals(day);
+  const loneOuts = unpairedPunches(day).filter(punch => punch.kind === 'out');
+  // Made again, a refused `in` that a later one followed would lack its `out`.
+  const isCutShort = ({ inPunchId, start, end }: Segment) =>
+    !end &&
+    refused.some(({ id }) => id === inPunchId) &&
+    segments.some(later => toMs(later.start) > toMs(start));
+
+  const ins = loneOuts.map(({ deviceTime }): DraftPunch => {
+    const start = shiftUntil(deviceTime)?.startsAt;
+    return {
+      kind: 'in',
+      suggested: start && isFree(start, deviceTime) ? start : null,
+    };
+  });
+  const outs = day.segments
+    .filter(segment => lacksClockOut(segment, now) || isCutShort(segment))
+    .map(({ start }): DraftPunch => {
+      const end = shiftFrom(start)?.endsAt;
+      return { kind: 'out', suggested: end && isFree(start, end) ? end : null };
+    });
+  const punchedShifts = [
+    ...day.segments.map(({ start }) => shiftFrom(start)),
+    ...loneOuts.map(({ deviceTime }) => shiftUntil(deviceTime)),
+  ];
+  const missed = turnoutOf(plan, segments, now)
+    .filter(
+      ({ shift, outcome }) =>
+        outcome === 'absent' && !punchedShifts.includes(shift),
+    )
+    .flatMap(({ shift }) => wholeShift(shift));
+
+  const { add, setAside } = replacing(refused);
+  const repairs = [...add, ...ins, ...outs];
+  // Mending one punch must not slip in a claim for a shift that was never worked.
+  return { add: repairs.length > 0 ? repairs : missed, setAside };
+}
+
+function wholeShift({ startsAt, endsAt }: Shift): DraftPunch[] {
+  return [
+    { kind: 'in', suggested: startsAt },
+    { kind: 'out', suggested: endsAt },
+  ];
+}

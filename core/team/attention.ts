@@ -1,0 +1,22 @@
+import type { BoardMember } from '../api/team';
+
+const WORRYING: BoardMember['situation'][] = [
+  'no_punch',
+  'away',
+  'not_seen',
+  'late',
+];
+
+export function isWorrying({ situation }: BoardMember): boolean {
+  return WORRYING.includes(situation);
+}
+
+/** Lifts those with a flag to just under those whose situation needs attention. */
+export function attentionFirst(board: readonly BoardMember[]): BoardMember[] {
+  const needsAttention = (member: BoardMember) =>
+    isWorrying(member) || member.flags.length > 0 || member.sharedFace;
+  return [
+    ...board.filter(needsAttention),
+    ...board.filter(member => !needsAttention(member)),
+  ];
+}

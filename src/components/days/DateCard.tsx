@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import { useRightToLeft } from '../../hooks/useRightToLeft';
+import { useTheme } from '../../hooks/useTheme';
+import { TIGHT_TEXT_SCALE } from '../../themes/metrics';
+import type { Tone } from '../../themes/themes';
+import { StatusCard } from '../cards/StatusCard';
+import { Text } from '../text/Text';
+import { WithTotal } from './WithTotal';
+
+interface Props {
+  date: string;
+  isToday?: boolean;
+  tone: Tone;
+  total?: string;
+  onPress?(): void;
+  children: ReactNode;
+}
+
+/** A day in a list: its date, what there is to say of it, and its hours. */
+export function DateCard({ date, isToday, total, children, ...card }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const format = useFormat();
+  const rightToLeft = useRightToLeft();
+  return (
+    <StatusCard {...card} testID={`day-${date}`} style={styles.card}>
+      <View
+        style={[
+          styles.date,
+          rightToLeft && styles.wideDate,
+          { borderColor: colors.border },
+        ]}
+      >
+        <Text
+          variant="title"
+          tone={isToday ? 'good' : 'text'}
+          centered
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          style={styles.number}
+        >
+          {Number(date.slice(8))}
+        </Text>
+        <Text
+          variant="caption"
+          tone={isToday ? 'good' : 'muted'}
+          centered
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        >
+          {isToday ? t('tabs.Today') : format.weekday(date)}
+        </Text>
+      </View>
+      <WithTotal total={total} weight="bold">
+        {children}
+      </WithTotal>
+    </StatusCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 12, paddingStart: 7 },
+  date: {
+    minWidth: 54,
+    paddingHorizontal: 3,
+    justifyContent: 'center',
+    borderEndWidth: 1,
+  },
+  // Arabic and Sorani have no short names for the weekdays.
+  wideDate: { minWidth: 72 },
+  number: { lineHeight: 26 },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Weight } from '../../themes/typography';
+import { Text } from '../text/Text';
+
+interface Props {
+  total?: string;
+  weight?: Weight;
+  children: ReactNode;
+}
+
+/** Lines of words with a total at their end, or under them when the text is large. */
+export function WithTotal({ total, weight = 'medium', children }: Props) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>{children}</View>
+      {total ? <Text weight={weight}>{total}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  words: { flexGrow: 1, flexBasis: '50%' },
+});

@@ -1,0 +1,8 @@
+import type { RequestEvidence } from '@lerem/core/api/corrections';
+import { useEvidenceQuery } from '../redux/endpoints/evidence';
+import type { Remote } from '../types/remote';
+import { useRemote } from './useRemote';
+
+export function useEvidence(requestId: string): Remote<RequestEvidence> {
+  return useRemote(useEvidenceQuery(requestId));
+}

@@ -1,0 +1,74 @@
+import FileSearch from 'lucide-react-native/icons/file-search';
+import { useTranslation } from 'react-i18next';
+import type { GeneralRequest } from '@lerem/core/api/requests';
+import { punchesOf } from '@lerem/core/sync/merge';
+import { Notice } from '../../components/feedback/Notice';
+import { Skeleton } from '../../components/feedback/Skeleton';
+import { SectionTitle } from '../../components/text/SectionTitle';
+import { useEvidence } from '../../hooks/useEvidence';
+import { useFormat } from '../../hooks/useFormat';
+import { failureMessage } from '../../i18n/messages';
+import { Changes } from './Changes';
+import { Comparison } from './Comparison';
+import { Faces } from './Faces';
+
+/** What a correction would change, and the photos that bear on a request. */
+export function RequestEvidence({ request }: { request: GeneralRequest }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { data, failure, offline, refresh } = useEvidence(request.id);
+  if (!data) {
+    return failure || offline ? (
+      <Notice
+        icon={FileSearch}
+        tone="waiting"
+        title={t('evidence.unloaded')}
+        body={failureMessage(failure ?? { code: 'offline' })}
+        action={{ label: t('common.retry'), onPress: refresh }}
+      />
+    ) : (
+      <Skeleton />
+    );
+  }
+
+  const { before, after, photos, reference } = data;
+  const disputed = punchesOf(before).flatMap(
+    ({ id, kind, deviceTime, timezone }) =>
+      photos
+        .filter(({ punchId }) => punchId === id)
+        .map(({ photo }) => ({
+          id,
+          uri: photo,
+          caption: format.list([
+            t(`punchKind.${kind}`),
+            format.time(deviceTime, timezone),
+          ]),
+        })),
+  );
+  const caption = t(
+    request.correction ? 'evidence.reference' : 'evidence.newReference',
+  );
+  const enrolled = reference ? [{ uri: reference, caption }] : [];
+  return (
+    <>
+      {request.correction && (
+        <>
+          <SectionTitle>{t('evidence.changes')}</SectionTitle>
+          <Changes correction={request.correction} days={after} />
+          <Comparison
+            before={before}
+            after={after}
+            applied={request.status === 'approved'}
+          />
+        </>
+      )}
+      {disputed.length + enrolled.length > 0 && (
+        <SectionTitle>{t('punch.faceCheck')}</SectionTitle>
+      )}
+      {disputed.map(face => (
+        <Faces key={face.id} faces={[face, ...enrolled]} />
+      ))}
+      {disputed.length === 0 && reference ? <Faces faces={enrolled} /> : null}
+    </>
+  );
+}

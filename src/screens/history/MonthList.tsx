@@ -1,0 +1,62 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MonthRecord } from '@lerem/core/history/month';
+import { LastUpdated } from '../../components/feedback/LastUpdated';
+import { Message } from '../../components/feedback/Message';
+import { List } from '../../components/lists/List';
+import type { StackParams } from '../../types/navigation';
+import type { Remote } from '../../types/remote';
+import { DayCard } from './DayCard';
+import { MonthPager } from './MonthPager';
+import { MonthSummary } from './MonthSummary';
+
+/** With more days than this, the note at the list's foot is out of sight. */
+const DAYS_IN_VIEW = 4;
+
+interface Props {
+  remote: Remote<MonthRecord>;
+  month: string;
+  onMonthChange(month: string): void;
+  /** Whose month it is, if not the reader's own. */
+  member?: StackParams['MemberMonth'];
+  footer?: ReactNode;
+}
+
+export function MonthList({
+  remote,
+  month,
+  onMonthChange,
+  member,
+  footer,
+}: Props) {
+  const { t } = useTranslation();
+  const record = remote.data;
+  const days = [...(record?.eventful ?? [])].reverse();
+  const isStale = remote.offline || remote.failure !== null;
+  return (
+    <List
+      remote={remote}
+      header={
+        <>
+          <MonthPager month={month} onChange={onMonthChange} />
+          {isStale && days.length > DAYS_IN_VIEW && (
+            <LastUpdated remote={remote} />
+          )}
+          {record && days.length > 0 && <MonthSummary record={record} />}
+        </>
+      }
+      items={days}
+      keyOf={({ day }) => day.date}
+      renderItem={day => <DayCard record={day} member={member} />}
+      empty={
+        <Message
+          icon={CalendarOff}
+          title={t('history.empty')}
+          body={t('history.emptyHelp')}
+        />
+      }
+      footer={footer}
+    />
+  );
+}
