@@ -1,5 +1,6 @@
 import type { Calendar, Shift } from '../api/calendar';
-import type { Day, Segment } from '../attendance/model';
+import { LONG_SEGMENT_MS } from '../attendance/days';
+import type { Day, Punch, Segment } from '../attendance/model';
 import { turnoutOf } from '../schedule/turnout';
 import { toMs } from '../time/units';
 import { replacing, type Draft, type DraftPunch } from './draft';
@@ -13,14 +14,16 @@ import {
 /**
  * The likeliest correction of a day: refused punches made again, and missing
  * ones at their scheduled times. `segments` include the neighbouring days'.
+ * Given a `chosen` punch, it mends only that one.
  */
 export function suggestCorrection(
   day: Day,
   plan: Calendar,
   segments: readonly Segment[],
   now: number,
+  chosen?: Punch,
 ): Draft {
-  if (awaitsApproval(day)) {
+  if (!chosen && awaitsApproval(day)) {
     return { add: [], setAside: [] };
   }
   const shiftFrom = (start: string) =>
@@ -33,13 +36,16 @@ export function suggestCorrection(
       .flatMap(({ start, end }) => [start, end ?? start])
       .some(time => toMs(from) < toMs(time) && toMs(time) < toMs(to));
 
-  const refused = openRefusals(day);
-  const loneOuts = unpairedPunches(day).filter(punch => punch.kind === 'out');
-  // Made again, a refused `in` that a later one followed would lack its `out`.
+  const refused = chosen ? [chosen] : openRefusals(day);
+  const loneOuts = chosen
+    ? []
+    : unpairedPunches(day).filter(punch => punch.kind === 'out');
+  // A refused `in` ends the shift, so once the work is over its `out` is missing too.
   const isCutShort = ({ inPunchId, start, end }: Segment) =>
     !end &&
     refused.some(({ id }) => id === inPunchId) &&
-    segments.some(later => toMs(later.start) > toMs(start));
+    (now - toMs(start) > LONG_SEGMENT_MS ||
+      segments.some(later => toMs(later.start) > toMs(start)));
 
   const ins = loneOuts.map(({ deviceTime }): DraftPunch => {
     const start = shiftUntil(deviceTime)?.startsAt;
@@ -49,7 +55,10 @@ export function suggestCorrection(
     };
   });
   const outs = day.segments
-    .filter(segment => lacksClockOut(segment, now) || isCutShort(segment))
+    .filter(
+      segment =>
+        (!chosen && lacksClockOut(segment, now)) || isCutShort(segment),
+    )
     .map(({ start }): DraftPunch => {
       const end = shiftFrom(start)?.endsAt;
       return { kind: 'out', suggested: end && isFree(start, end) ? end : null };

@@ -53,17 +53,19 @@ export function useDayToCorrect({
     if (add) {
       return { add: [{ kind: add.kind, suggested: add.time }], setAside: [] };
     }
-    if (day.punches.some(isMeant)) {
-      return replacing(day.punches.filter(isMeant));
-    }
-    const neverStored = failed.map(({ punch }) => punch).filter(isMeant);
-    return neverStored.length > 0
-      ? { ...replacing(neverStored), setAside: [] }
+
+    const stored = day.punches.find(isMeant);
+    const unstored = stored
+      ? []
+      : failed.map(({ punch }) => punch).filter(isMeant);
+    return unstored.length > 0
+      ? { ...replacing(unstored), setAside: [] }
       : suggestCorrection(
           day,
           plan,
           days.flatMap(each => each.segments),
           clock.now(),
+          stored,
         );
   }
   return {

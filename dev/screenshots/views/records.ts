@@ -1,89 +1,47 @@
 import { LOGINS } from '../../company/people';
-import { goOffline, tap, tapWords, type Step, type View } from './view';
+import { tap, tapWords, type Step, type View } from './view';
 
-const openDay =
-  (date: string): Step =>
-  async ({ page }) => {
-    const card = page.getByTestId(`day-${date}`);
-    // The list draws only the cards near those in view.
-    for (let tries = 0; tries < 20 && (await card.count()) === 0; tries++) {
-      await page.mouse.move(160, 320);
-      await page.mouse.wheel(0, 200);
-      await page.waitForTimeout(200);
-    }
-    await card.click();
-  };
-
-const openMember =
-  (name: string): Step =>
-  async ({ page }) =>
-    page.getByTestId('team-member').filter({ hasText: name }).click();
+const tapDay =
+  (day: number): Step =>
+  phone =>
+    phone.tap(new RegExp(`^${day}\\s`));
 
 const HISTORY = tap('tabs.History');
-const SCHEDULE = tap('today.tiles.Schedule');
 const TEAM = tap('tabs.Team');
-const CORRECT = tap('today.correct');
-const PLAIN_DAY = [HISTORY, openDay('2027-03-17')];
-const UNFINISHED_DAY = [HISTORY, openDay('2027-03-14')];
-const MEMBER = [TEAM, tapWords('Sara')];
-const { dara, karwan, lana } = LOGINS;
+const KARWANS_MONTH = [TEAM, tapWords('Karwan'), tap('team.openMonth')];
+const MONTH_CALLS = /api\/(today|history)/;
+const holder = LOGINS.dara;
 
 export const RECORD_VIEWS: View[] = [
+  { name: 'history', steps: [HISTORY], calls: MONTH_CALLS, canBeEmpty: true },
   {
-    name: 'history',
-    steps: [HISTORY],
-    calls: /api\/history/,
-    canBeEmpty: true,
+    name: 'history-months',
+    steps: [HISTORY, phone => phone.tap(phone.format.month('2027-03'))],
   },
-  { name: 'history-months', steps: [HISTORY, tapWords('2027')] },
-  { name: 'history-flagged', holder: karwan, steps: [HISTORY] },
-  { name: 'day', steps: PLAIN_DAY },
-  { name: 'day-disputed', steps: [HISTORY, openDay('2027-03-16')] },
-  { name: 'day-unfinished', steps: UNFINISHED_DAY },
-  {
-    name: 'day-flagged',
-    holder: karwan,
-    steps: [HISTORY, openDay('2027-03-16')],
-  },
-  { name: 'day-night', holder: lana, steps: PLAIN_DAY },
-  { name: 'correction', steps: [...UNFINISHED_DAY, CORRECT] },
-  { name: 'correction-offline', steps: [...PLAIN_DAY, goOffline, CORRECT] },
+  { name: 'day', steps: [HISTORY, tapDay(17)] },
+  { name: 'day-rejected', steps: [HISTORY, tapDay(16)] },
+  { name: 'day-corrected', steps: [HISTORY, tapDay(10)] },
+  { name: 'correction', steps: [HISTORY, tapDay(14), tap('today.correct')] },
   {
     name: 'sharing',
-    steps: [...PLAIN_DAY, tap('settings.managerSaw')],
+    steps: [HISTORY, tapDay(17), tap('settings.managerSaw')],
     calls: /api\/sharing/,
   },
   {
     name: 'sharing-empty',
-    holder: company => company.hire(),
+    holder,
     steps: [tap('settings.title'), tap('settings.managerSaw')],
   },
   {
     name: 'schedule',
-    steps: [SCHEDULE],
-    calls: /api\/calendar/,
+    steps: [tap('today.tiles.Schedule')],
+    calls: /api\/(schedule|calendar)/,
     canBeEmpty: true,
   },
   {
     name: 'schedule-nights',
-    holder: lana,
-    steps: [SCHEDULE, tap('schedule.next')],
-  },
-  {
-    name: 'team',
-    holder: dara,
-    steps: [TEAM],
-    calls: /api\/team/,
-    canBeEmpty: true,
-  },
-  { name: 'team-no-map', holder: dara, phone: { map: false }, steps: [TEAM] },
-  { name: 'member', holder: dara, steps: MEMBER, calls: /members\/.*\/today/ },
-  { name: 'member-flagged', holder: dara, steps: [TEAM, openMember('Hemin')] },
-  {
-    name: 'member-month',
-    holder: dara,
-    steps: [...MEMBER, tap('team.openMonth')],
-    calls: /members\/.*\/history/,
+    holder: LOGINS.lana,
+    steps: [tap('today.tiles.Schedule'), tap('schedule.next')],
   },
   {
     name: 'notifications',
@@ -91,4 +49,19 @@ export const RECORD_VIEWS: View[] = [
     calls: /api\/notifications/,
     canBeEmpty: true,
   },
+  { name: 'team', holder, steps: [TEAM], calls: /api\/team/, canBeEmpty: true },
+  { name: 'team-no-map', holder, phone: { map: false }, steps: [TEAM] },
+  {
+    name: 'team-member',
+    holder,
+    steps: [TEAM, tapWords('Yusuf')],
+    calls: /api\/team\/members/,
+  },
+  {
+    name: 'member-month',
+    holder,
+    steps: KARWANS_MONTH,
+    calls: /members\/.*\/history/,
+  },
+  { name: 'member-day', holder, steps: [...KARWANS_MONTH, tapDay(16)] },
 ];

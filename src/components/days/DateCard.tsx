@@ -6,6 +6,7 @@ import { useRightToLeft } from '../../hooks/useRightToLeft';
 import { useTheme } from '../../hooks/useTheme';
 import { TIGHT_TEXT_SCALE } from '../../themes/metrics';
 import type { Tone } from '../../themes/themes';
+import { Card } from '../cards/Card';
 import { StatusCard } from '../cards/StatusCard';
 import { Text } from '../text/Text';
 import { WithTotal } from './WithTotal';
@@ -13,20 +14,28 @@ import { WithTotal } from './WithTotal';
 interface Props {
   date: string;
   isToday?: boolean;
-  tone: Tone;
+  /** A day with nothing in it has no status bar. */
+  tone?: Tone;
   total?: string;
   onPress?(): void;
   children: ReactNode;
 }
 
 /** A day in a list: its date, what there is to say of it, and its hours. */
-export function DateCard({ date, isToday, total, children, ...card }: Props) {
+export function DateCard({
+  date,
+  isToday,
+  tone,
+  total,
+  onPress,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
   const rightToLeft = useRightToLeft();
-  return (
-    <StatusCard {...card} testID={`day-${date}`} style={styles.card}>
+  const content = (
+    <>
       <View
         style={[
           styles.date,
@@ -55,7 +64,15 @@ export function DateCard({ date, isToday, total, children, ...card }: Props) {
       <WithTotal total={total} weight="bold">
         {children}
       </WithTotal>
+    </>
+  );
+  const card = { onPress, testID: `day-${date}`, style: styles.card };
+  return tone ? (
+    <StatusCard tone={tone} {...card}>
+      {content}
     </StatusCard>
+  ) : (
+    <Card {...card}>{content}</Card>
   );
 }
 

@@ -20,14 +20,18 @@ export function RecordedPunch({ punch, setAside, onToggle }: Props) {
   const { label, tone } = placeFault
     ? ({ label: t(`day.refusal.${placeFault}`), tone: 'bad' } as const)
     : status;
+  const notes = [
+    ...(tone === 'good' ? [] : [label]),
+    ...(setAside ? [t('correction.setAside')] : []),
+  ];
   return (
     <SwitchRow
       title={format.list([
         t(`punchKind.${kind}`),
         format.time(deviceTime, timezone),
       ])}
-      detail={tone === 'good' ? undefined : label}
-      detailTone={tone}
+      detail={notes.length > 0 ? format.list(notes) : undefined}
+      detailTone={setAside ? 'bad' : tone}
       disabled={queued}
       value={setAside}
       onChange={onToggle}

@@ -25,12 +25,13 @@ export function PlannedDay({ date, plan, isToday }: Props) {
   // With half a day of leave, the other half is still to be worked.
   const shifts =
     due > 0 || plan.leave.some(leave => leave.halfDay) ? plan.shifts : [];
+  const restTone = timeOff.length > 0 ? 'muted' : undefined;
   const sites = [...new Set(shifts.map(shift => shift.siteName))];
   return (
     <DateCard
       date={date}
       isToday={isToday}
-      tone={shifts.length > 0 ? 'good' : 'muted'}
+      tone={shifts.length > 0 ? 'good' : restTone}
       total={due > 0 ? format.shortDuration(due) : undefined}
     >
       {timeOff.map(({ name, kind }) => (

@@ -1,23 +1,39 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { BoardMember } from '@lerem/core/api/team';
+import { forgotToClockOut } from '@lerem/core/team/attention';
 import { Icon } from '../../components/icons/Icon';
 import { Text } from '../../components/text/Text';
 
-export function Flags({ member }: { member: BoardMember }) {
+export function Flags({
+  member,
+  style,
+}: {
+  member: BoardMember;
+  style?: ViewStyle;
+}) {
   const { t } = useTranslation();
-  const flags = member.sharedFace
-    ? ([...member.flags, 'shared_face'] as const)
-    : member.flags;
-  return flags.map(flag => (
-    <View key={flag} style={styles.flag}>
-      <Icon icon={Flag} tone="waiting" size={13} />
-      <Text variant="small" tone="waiting" style={styles.words}>
-        {t(`trustFlag.${flag}`)}
-      </Text>
+  const flags = [
+    ...member.flags.map(flag => t(`trustFlag.${flag}`)),
+    ...(member.sharedFace ? [t('trustFlag.shared_face')] : []),
+    ...(forgotToClockOut(member) ? [t('history.note.no_clock_out')] : []),
+  ];
+  if (flags.length === 0) {
+    return null;
+  }
+  return (
+    <View style={style}>
+      {flags.map(flag => (
+        <View key={flag} style={styles.flag}>
+          <Icon icon={Flag} tone="waiting" size={13} />
+          <Text variant="small" tone="waiting" style={styles.words}>
+            {flag}
+          </Text>
+        </View>
+      ))}
     </View>
-  ));
+  );
 }
 
 const styles = StyleSheet.create({

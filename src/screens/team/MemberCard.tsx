@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BoardMember } from '@lerem/core/api/team';
-import { isWorrying } from '@lerem/core/team/attention';
+import { forgotToClockOut, isWorrying } from '@lerem/core/team/attention';
 import { Avatar } from '../../components/badges/Avatar';
 import { Card } from '../../components/cards/Card';
 import { WithTotal } from '../../components/days/WithTotal';
@@ -20,6 +20,8 @@ function BoardCard({ member, now, onPress }: Props) {
   const format = useFormat();
   const { employeeId, name, state, totalMinutes } = member;
   const presence = presenceOf(member);
+  const hasTotal =
+    (state !== 'off' || totalMinutes > 0) && !forgotToClockOut(member);
   return (
     <Card
       testID="team-member"
@@ -27,13 +29,7 @@ function BoardCard({ member, now, onPress }: Props) {
       style={styles.card}
     >
       <Avatar name={name} presence={presence} />
-      <WithTotal
-        total={
-          state !== 'off' || totalMinutes > 0
-            ? format.duration(totalMinutes)
-            : undefined
-        }
-      >
+      <WithTotal total={hasTotal ? format.duration(totalMinutes) : undefined}>
         <Text variant="label">{format.isolate(name)}</Text>
         <Text variant="small" tone={isWorrying(member) ? presence : 'muted'}>
           {wordSituation(member, format, now)}

@@ -55,9 +55,7 @@ export function MemberSheet({ member, now, onClose }: Props) {
       title={format.isolate(name)}
       body={wordSituation(member, format, now)}
     >
-      <View style={styles.centered}>
-        <Flags member={member} />
-      </View>
+      <Flags member={member} style={styles.centered} />
       {today.data?.length ? (
         today.data.map(day => (
           <Card key={day.date} onPress={() => openDay(day.date)} style={card}>
