@@ -11,7 +11,7 @@ import { useDevice } from '../../hooks/useRuntime';
 import { useTodayDate } from '../../hooks/useTodayDate';
 import { firstNameOf } from '../../i18n/names';
 import { TIGHT_TEXT_SCALE } from '../../themes/metrics';
-import { STATE_TONES } from './state-tones';
+import { toneOf } from './status-look';
 
 /** The avatar, which opens Settings, with the date and the latest punch. */
 export function Greeting({ status }: { status: ShiftStatus | undefined }) {
@@ -45,7 +45,7 @@ export function Greeting({ status }: { status: ShiftStatus | undefined }) {
         onPress={() => navigation.navigate('Settings')}
         style={styles.avatar}
       >
-        <Avatar name={name} presence={status && STATE_TONES[status.state]} />
+        <Avatar name={name} presence={status && toneOf(status)} />
       </Touchable>
       <View style={styles.words}>
         <Text

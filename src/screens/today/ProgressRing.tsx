@@ -6,7 +6,7 @@ import { useDayProgress } from '../../hooks/useDayProgress';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
 import type { TodayView } from '../../types/attendance';
-import { STATE_TONES } from './state-tones';
+import { toneOf } from './status-look';
 
 const SIZE = 180;
 const STROKE = 11;
@@ -30,6 +30,7 @@ export function ProgressRing({ today }: { today: TodayView }) {
     SIZE * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_SCALE);
   const { worked, due } = useDayProgress(today);
   const { state } = today.status;
+  const tone = toneOf(today.status);
   const share = worked / Math.max(worked, due, 1);
   return (
     <View accessible style={[styles.ring, { width: size, height: size }]}>
@@ -39,9 +40,7 @@ export function ProgressRing({ today }: { today: TodayView }) {
           {(worked > 0 || state !== 'off') && (
             <Circle
               {...CIRCLE}
-              stroke={
-                state === 'on_break' ? colors.notification : colors.primary
-              }
+              stroke={tone === 'waiting' ? colors.notification : colors.primary}
               strokeLinecap="round"
               strokeDasharray={[
                 Math.max(1, share * CIRCUMFERENCE),
@@ -55,7 +54,7 @@ export function ProgressRing({ today }: { today: TodayView }) {
       <Text
         variant="small"
         weight="medium"
-        tone={STATE_TONES[state]}
+        tone={tone}
         maxFontSizeMultiplier={MAX_SCALE}
       >
         {t(`shiftState.${state}`)}

@@ -3,7 +3,6 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '../../components/feedback/Notice';
 import { Icon } from '../../components/icons/Icon';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -11,43 +10,40 @@ import { useLiveSharing } from '../../hooks/useLiveSharing';
 import { useProfile } from '../../hooks/useProfile';
 import { firstNameOf } from '../../i18n/names';
 
-const ICONS = {
+const HINDERED = { icon: MapPinOff, tone: 'waiting' } as const;
+
+const LOOKS = {
   on: { icon: Radio, tone: 'good' },
   paused: { icon: CirclePause, tone: 'waiting' },
   off: { icon: MapPinOff, tone: 'muted' },
+  offered: HINDERED,
+  needs_permission: HINDERED,
+  needs_precision: HINDERED,
+  location_off: HINDERED,
 } as const;
 
-/** Always says whether location is shared, and how to start it if it should be. */
+/** Always says whether location is shared, and why not if it should be. */
 export function SharingLine() {
   const { t } = useTranslation();
   const format = useFormat();
   const { managerName } = useProfile();
-  const { status, start, fix } = useLiveSharing();
-
-  if (status === 'on' || status === 'paused' || status === 'off') {
-    return (
-      <View style={styles.line}>
-        <Icon {...ICONS[status]} size={16} />
-        <Text variant="small" tone="muted" style={styles.words}>
-          {status === 'on' && managerName
-            ? t('liveSharing.with', {
-                name: format.isolate(firstNameOf(managerName)),
-              })
-            : t(`liveSharing.status.${status}`)}
-        </Text>
-      </View>
-    );
-  }
+  const { status } = useLiveSharing();
+  const look = LOOKS[status];
   return (
-    <Notice
-      icon={MapPinOff}
-      tone="waiting"
-      body={t(`liveSharing.status.${status}`)}
-      action={{
-        label: t(`liveSharing.remedy.${status}`),
-        onPress: status === 'offered' ? start : fix,
-      }}
-    />
+    <View style={styles.line}>
+      <Icon {...look} size={16} />
+      <Text
+        variant="small"
+        tone={look === HINDERED ? 'waiting' : 'muted'}
+        style={styles.words}
+      >
+        {status === 'on' && managerName
+          ? t('liveSharing.with', {
+              name: format.isolate(firstNameOf(managerName)),
+            })
+          : t(`liveSharing.status.${status}`)}
+      </Text>
+    </View>
   );
 }
 

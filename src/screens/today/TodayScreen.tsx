@@ -12,6 +12,8 @@ import { ProgressRing } from './ProgressRing';
 import { PunchActions } from './PunchActions';
 import { SegmentsCard } from './SegmentsCard';
 import { SharingLine } from './SharingLine';
+import { SharingRemedy } from './SharingRemedy';
+import { isForgotten } from './status-look';
 import { SyncBadge } from './SyncBadge';
 import { Tiles } from './Tiles';
 
@@ -34,6 +36,7 @@ export function TodayScreen() {
             <ProgressRing today={today} />
             <SharingLine />
             <PunchActions status={today.status} />
+            {!isForgotten(today.status) && <SharingRemedy />}
             <PlanCard calendar={today.calendar} />
             {today.days.map(day => (
               <SegmentsCard
