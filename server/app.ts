@@ -65,6 +65,11 @@ export async function buildApp(
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: deps.settings.trustedProxies,
     requestTimeout: 30 * SECOND,
+    // With Node's defaults for these, a stalled request would last 90 seconds.
+    http: {
+      headersTimeout: 15 * SECOND,
+      connectionsCheckingInterval: 5 * SECOND,
+    },
     // Fastify's own 503 is not in the API's format; calls are served instead.
     return503OnClosing: false,
     frameworkErrors: (error, request, reply) =>

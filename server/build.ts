@@ -71,6 +71,7 @@ await build({
   entryPoints: ['main.ts', 'migrate.ts', 'face/face-worker.ts'],
   entryNames: '[name]',
   outdir: dist,
+  tsconfig: 'tsconfig.json',
   bundle: true,
   external: Object.keys(dependencies),
   platform: 'node',

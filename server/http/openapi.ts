@@ -38,12 +38,13 @@ const BATCHES = new Map<Endpoint, z.ZodType>([
   ],
 ]);
 
+export function fullBody(endpoint: Endpoint): z.ZodType | undefined {
+  return BATCHES.get(endpoint) ?? endpoint.body;
+}
+
 function describe(endpoint: Endpoint): FastifySchema {
   const { access, params, query, photoForm, response = file } = endpoint;
-  const body =
-    photoForm?.extend({ photo: file }) ??
-    BATCHES.get(endpoint) ??
-    endpoint.body;
+  const body = photoForm?.extend({ photo: file }) ?? fullBody(endpoint);
   const input = (schema?: z.ZodType) =>
     schema && z.toJSONSchema(schema, { io: 'input' });
   return {

@@ -14,7 +14,8 @@ import { keepAlive } from './heartbeat';
 import { closeFor, createPushHub, TRY_AGAIN_LATER } from './push-hub';
 
 const HELLO_MS = 10 * SECOND;
-const MAX_SOCKETS = 20_000;
+/** Each takes about 10 KB of a heap that is capped at 256 MB. */
+const MAX_SOCKETS = 10_000;
 const POLICY_VIOLATION = 1008;
 
 function readHello(data: RawData) {

@@ -18,6 +18,7 @@ import {
   fieldsOf,
   PARTS,
   sampleInput,
+  schemaOf,
   withField,
 } from '../support/sample-input';
 import { hireTeam } from '../support/self-service';
@@ -109,7 +110,7 @@ function spoil(endpoint: Endpoint, path: string[], known: object) {
     return {
       value,
       input,
-      passes: endpoint[part].safeParse(input[part]).success,
+      passes: schemaOf(endpoint, part).safeParse(input[part]).success,
     };
   });
   return [
@@ -161,7 +162,9 @@ describeContract('bad input', world => {
     async (_, endpoint) => {
       const sample = sampleInput(endpoint, known);
       for (const part of PARTS) {
-        expect(endpoint[part]?.safeParse(sample[part]).error).toBeUndefined();
+        expect(
+          schemaOf(endpoint, part)?.safeParse(sample[part]).error,
+        ).toBeUndefined();
       }
       const paths = fieldsOf(sample)
         .map(([path]) => path)

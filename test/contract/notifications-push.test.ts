@@ -112,7 +112,9 @@ describeContract('the notification socket', world => {
     await expect.poll(() => clients.size).toBe(0);
     const me = await world.hire();
     vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
-    onTestFinished(() => void vi.useRealTimers());
+    onTestFinished(() => {
+      vi.useRealTimers();
+    });
     const phone = await connect(me);
     const [serverEnd] = clients;
 

@@ -66,7 +66,9 @@ describeOn('postgres', 'a backup', world => {
     expect(contents['private.attachments'].rows).toBe(2);
 
     const server = await startLiveServer(world, { DATABASE_URL: restored.url });
-    onTestFinished(async () => void (await server.stop()));
+    onTestFinished(async () => {
+      await server.stop();
+    });
     const again = createClient(server.url, accessToken);
     const [{ id }] = (await again.call(listPayslips)).payslips;
     const { score } = await again.call(verifyFace, {

@@ -35,7 +35,7 @@ async function emptyHost() {
   return { database, inbox, settings };
 }
 
-beforeAll(async () => void (await run('npm', ['run', 'build'])));
+beforeAll(() => run('npm', ['run', 'build']));
 
 it('locks the project’s own versions, with nothing of the phone or of development', async () => {
   const packages = await lockedIn('server/dist/package-lock.json');
@@ -57,9 +57,9 @@ it('takes an empty database to a first punch, with two servers starting together
   const servers = await Promise.all(
     [1, 2].map(() => startServerProcess(settings, [MAIN])),
   );
-  onTestFinished(
-    async () => void (await Promise.all(servers.map(({ stop }) => stop()))),
-  );
+  onTestFinished(async () => {
+    await Promise.all(servers.map(({ stop }) => stop()));
+  });
   const applied = servers.flatMap(({ lines }) =>
     lines.filter(line => line.includes('Applied')),
   );

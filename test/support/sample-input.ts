@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  checkedPunch,
-  locationPoint,
-  proposedPunch,
-} from '@lerem/core/api/attendance';
 import type { Endpoint } from '@lerem/core/api/endpoint';
+import { fullBody } from '@lerem/server/http/openapi';
 import { z } from 'zod';
 
 export const PARTS = ['params', 'query', 'body', 'photoForm'] as const;
@@ -20,11 +16,9 @@ function describe(schema: z.ZodType): Schema {
   return json;
 }
 
-/** A batch's items are checked one by one, so its schema does not name them. */
-const ITEMS: Record<string, z.ZodType[]> = {
-  punches: [checkedPunch, proposedPunch],
-  points: [locationPoint],
-};
+export function schemaOf(endpoint: Endpoint, part: (typeof PARTS)[number]) {
+  return part === 'body' ? fullBody(endpoint) : endpoint[part];
+}
 
 const BY_NAME_OR_FORMAT = {
   code: '123456',
@@ -61,9 +55,7 @@ export function sampleInput(endpoint: Endpoint, known: object = {}) {
           ]),
         );
       case 'array':
-        return (ITEMS[name]?.map(describe) ?? [schema.items]).map(item =>
-          sample(item),
-        );
+        return (schema.items.anyOf ?? [schema.items]).map(item => sample(item));
       case 'uuid':
         return randomUUID();
       case 'email':
@@ -79,7 +71,7 @@ export function sampleInput(endpoint: Endpoint, known: object = {}) {
 
   return Object.fromEntries(
     PARTS.flatMap(part => {
-      const schema = endpoint[part];
+      const schema = schemaOf(endpoint, part);
       return schema ? [[part, sample(describe(schema))]] : [];
     }),
   );
