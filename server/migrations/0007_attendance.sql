@@ -80,7 +80,8 @@ create table segments (
 );
 create index on segments (date);
 create index segments_in_doubt on segments (employee_id, date)
-  where status <> 'counted' or held or overlong;
+  where status <> 'counted' or held;
+create index segments_overlong on segments (employee_id) where overlong;
 
 create table private.days (
   employee_id uuid not null,
