@@ -1,6 +1,6 @@
 import { addDays, addMonths, monthOf, type DateRange } from '../time/dates';
 
-export const OFFLINE_HISTORY_DAYS = 60;
+const OFFLINE_HISTORY_DAYS = 60;
 const OFFLINE_SCHEDULE_DAYS = 28;
 
 /** The dates that a phone can show with no connection. */

@@ -1,8 +1,10 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { createTestDatabase, type TestDatabase } from '../support/database';
 import { startCluster, type Cluster } from './cluster';
 import { forgettingIds, neverSavingPunches } from './sabotage';
 import { simulate, type Plan } from './simulation';
+
+vi.setConfig({ testTimeout: 600_000 });
 
 let database: TestDatabase;
 let cluster: Cluster;

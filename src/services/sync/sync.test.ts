@@ -111,6 +111,16 @@ describeOn('memory', 'the outbox', world => {
     },
   );
 
+  it('ends the backoff when a new punch shows that the server is back', async () => {
+    const { person, phone, network } = await workedOffline();
+    network.route = isDead;
+    await phone.setConnected(true);
+    await phone.wait(15 * MINUTE);
+    network.route = works;
+    await phone.punch('in');
+    expect(await storedPunches(person)).toHaveLength(3);
+  });
+
   it('tries a new connection as soon as a call on the old one gives up', async () => {
     const { phone, handset, network } = await workedOffline();
     network.route = only(PHOTO, hangs);
