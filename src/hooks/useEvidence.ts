@@ -4,5 +4,6 @@ import type { Remote } from '../types/remote';
 import { useRemote } from './useRemote';
 
 export function useEvidence(requestId: string): Remote<RequestEvidence> {
-  return useRemote(useEvidenceQuery(requestId));
+  const query = useEvidenceQuery(requestId);
+  return useRemote(query);
 }

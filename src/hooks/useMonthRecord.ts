@@ -24,11 +24,8 @@ export function useMemberRecord(
   id: string,
   month: string,
 ): Remote<MonthRecord> {
-  return useRecordOf(
-    useRemote(teamApi.useMemberMonthQuery({ id, month })),
-    month,
-    id,
-  );
+  const query = teamApi.useMemberMonthQuery({ id, month });
+  return useRecordOf(useRemote(query), month, id);
 }
 
 function useRecordOf(

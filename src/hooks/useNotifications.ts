@@ -7,7 +7,8 @@ import { usePages } from './usePages';
 import { outcomeOf } from './useRemote';
 
 export function useNotifications() {
-  const { pages, ...list } = usePages(useNotificationsInfiniteQuery());
+  const query = useNotificationsInfiniteQuery();
+  const { pages, ...list } = usePages(query);
   const [markRead] = useMarkReadMutation();
   const [markAllRead] = useMarkAllReadMutation();
   return {
@@ -15,6 +16,6 @@ export function useNotifications() {
     notifications: pages.flatMap(page => page.notifications),
     unreadCount: pages[0]?.unreadCount ?? 0,
     markRead: (id: string) => outcomeOf(markRead(id)),
-    markAllRead: () => outcomeOf(markAllRead()),
+    markAllRead: () => outcomeOf(markAllRead(undefined)),
   };
 }

@@ -1,3 +1,4 @@
+import type { Day } from '@lerem/core/attendance/model';
 import {
   sharingTimeline,
   type Stretch,
@@ -17,7 +18,7 @@ export function useSharingTimeline(
   const sharing = useSharingQuery(date);
   const history = useHistoryQuery(monthOf(date));
   const shared = sharing.currentData;
-  const days = history.currentData?.days;
+  const days: Day[] | undefined = history.currentData?.days;
   const segments = days?.find(day => day.date === date)?.segments ?? [];
   const isToday = date === useTodayDate();
   const now = useRefreshWhileShown(
