@@ -1,6 +1,9 @@
 import type { BoardMember } from '@lerem/core/api/team';
 import type { SITES } from './places';
 
+/** How many drawn faces there are. */
+export const PORTRAITS = 6;
+
 type SiteName = keyof typeof SITES;
 
 interface Person {

@@ -1,16 +1,16 @@
 import { useRef, useSyncExternalStore } from 'react';
+import { PORTRAITS } from '../../company/people';
 import { near } from '../../company/places';
+import type { StoredValue } from '../stored-value';
 import { ALLOWED, NEW_PHONE, type Surroundings } from '../surroundings';
 import { Choices } from './Choices';
 import type { DemoLogin } from './demo-state';
-import type { PhoneControl } from './phones';
 
 type Options<Field extends keyof Surroundings> = Record<
   string,
   Surroundings[Field]
 >;
 
-const PORTRAITS = 6;
 const PICTURE_EDGE_PX = 1280;
 
 const PERMISSIONS: Options<'permissions'> = {
@@ -35,7 +35,7 @@ const NETWORKS: Options<'network'> = {
 
 interface SurroundingsControlsProps {
   person: DemoLogin;
-  phone: PhoneControl;
+  phone: StoredValue<Surroundings>;
 }
 
 export function SurroundingsControls({

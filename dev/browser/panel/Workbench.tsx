@@ -6,6 +6,7 @@ import { People } from './People';
 import { discardPhonesOfOthers, phoneOf } from './phones';
 import { SurroundingsControls } from './SurroundingsControls';
 import { useDemoState } from './useDemoState';
+import { usePhoneUser } from './usePhoneUser';
 
 const STORAGE_NOTES: Record<DemoState['storage'], string> = {
   postgres: 'The real server, on PostgreSQL.',
@@ -16,15 +17,21 @@ const STORAGE_NOTES: Record<DemoState['storage'], string> = {
 /** The app in a phone frame, beside the controls for its surroundings. */
 export function Workbench() {
   const demo = useDemoState();
-  return demo && <PhoneAndPanel {...demo} />;
+  if (demo?.people.length === 0) {
+    return (
+      <main>No demo person is left. Name a new database in DATABASE_URL.</main>
+    );
+  }
+  return demo && <PhoneAndPanel demo={demo} />;
 }
 
-function PhoneAndPanel({ storage, people, mail }: DemoState) {
-  const [phones] = useState(() =>
-    people.map(person => ({ person, phone: phoneOf(person) })),
-  );
+function PhoneAndPanel({ demo }: { demo: DemoState }) {
+  const { storage, people, mail } = demo;
+  const [phones] = useState(() => people.map(phoneOf));
   const [email, setEmail] = useState(location.hash.slice(1));
-  const held = phones.find(({ person }) => person.email === email) ?? phones[0];
+  const phone = phones.find(({ owner }) => owner.email === email) ?? phones[0]!;
+  const user = usePhoneUser(phone, demo);
+  const { id } = phone.owner;
 
   useEffect(() => discardPhonesOfOthers(people), [people]);
 
@@ -33,11 +40,10 @@ function PhoneAndPanel({ storage, people, mail }: DemoState) {
     setEmail(person.email);
   }
 
-  const name = held?.person.id ?? 'spare';
   return (
     <main>
       <div className="frame">
-        <iframe key={name} title="Phone" src={`phone.html?name=${name}`} />
+        <iframe key={id} title="Phone" src={`phone.html?name=${id}`} />
       </div>
       <aside>
         <header>
@@ -45,11 +51,9 @@ function PhoneAndPanel({ storage, people, mail }: DemoState) {
           <h1>Lerem demo</h1>
           <p className={storage}>{STORAGE_NOTES[storage]}</p>
         </header>
-        {held && (
-          <People people={people} holder={held.person} onChoose={choose} />
-        )}
+        <People people={people} holder={phone.owner} onChoose={choose} />
         <MailInbox mail={mail} />
-        {held && <SurroundingsControls {...held} />}
+        <SurroundingsControls person={user} phone={phone.surroundings} />
       </aside>
     </main>
   );

@@ -72,7 +72,7 @@ aside {
   display: grid;
   align-content: start;
   gap: 10px;
-  width: 520px;
+  width: 560px;
   overflow-y: auto;
 }
 

@@ -3,17 +3,29 @@ import { storedValue, type StoredValue } from '../stored-value';
 import { NEW_PHONE, phoneKey, type Surroundings } from '../surroundings';
 import type { DemoLogin } from './demo-state';
 
-export type PhoneControl = StoredValue<Surroundings>;
+export interface DemoPhone {
+  owner: DemoLogin;
+  user: StoredValue<{ id: string }>;
+  surroundings: StoredValue<Surroundings>;
+}
 
-/** Each person has a phone of their own, which starts on site and facing them. */
-export function phoneOf({ id, portrait, sites: [site] }: DemoLogin) {
-  const phone: PhoneControl = storedValue(phoneKey(id, 'surroundings'), {
-    ...NEW_PHONE,
-    position: site ? near(site) : 'no_fix',
-    camera: { portrait },
-  });
-  phone.update({ foreground: true });
-  return phone;
+/** Each person has a phone of their own, so that all can stay signed in. */
+export function phoneOf(owner: DemoLogin): DemoPhone {
+  return {
+    owner,
+    user: storedValue(phoneKey(owner.id, 'user'), { id: owner.id }),
+    surroundings: storedValue(phoneKey(owner.id, 'surroundings'), {
+      ...NEW_PHONE,
+      ...atWork(owner),
+    }),
+  };
+}
+
+export function atWork({
+  portrait,
+  sites: [site],
+}: DemoLogin): Pick<Surroundings, 'position' | 'camera'> {
+  return { position: site ? near(site) : 'no_fix', camera: { portrait } };
 }
 
 /** Each start of the fake server brings new people; their old phones would fill the browser's storage. */

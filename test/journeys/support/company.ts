@@ -8,6 +8,7 @@ import { toIso } from '@lerem/core/time/units';
 import { dateInZone, instantInZone } from '@lerem/core/time/zones';
 import { apiProxy } from '../../../dev/browser/vite-config';
 import type { NewEmployee } from '../../../dev/company/hr-console';
+import { PORTRAITS } from '../../../dev/company/people';
 import { near, SITES, TIMEZONE } from '../../../dev/company/places';
 import { freshPortrait, portrait } from '../../../dev/portraits/portraits';
 import { startWorld, type Person } from '../../support/world';
@@ -16,7 +17,6 @@ import type { AssertEqual, Phone } from './phone';
 
 /** A phone's clock creeps, so that punches keep their order and their minute. */
 const CLOCK_RATE = 0.01;
-const PORTRAITS = 6;
 
 export type Employee = Person & { portrait: number };
 
