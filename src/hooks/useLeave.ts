@@ -2,7 +2,7 @@ import type { LeaveDetail } from '@lerem/core/api/leave';
 import { leaveApi } from '../redux/endpoints/leave';
 import type { Remote } from '../types/remote';
 import { usePages } from './usePages';
-import { useRemote } from './useRemote';
+import { useRemote, useRemoteOfBoth } from './useRemote';
 
 export function useBalances() {
   return useRemote(leaveApi.useBalancesQuery());
@@ -10,22 +10,15 @@ export function useBalances() {
 
 /** Balances and requests, which load, fail and refresh as one. */
 export function useLeave() {
-  const balances = useBalances();
-  const query = leaveApi.useLeaveListInfiniteQuery();
-  const { remote: list, pages, loadMore } = usePages(query);
-  const remote: typeof balances = {
-    ...balances,
-    failure: balances.failure ?? list.failure,
-    async refresh() {
-      await Promise.all([balances.refresh(), list.refresh()]);
-    },
-  };
-  return {
-    remote,
-    list,
-    requests: pages.flatMap(page => page.requests),
-    loadMore,
-  };
+  const balances = leaveApi.useBalancesQuery();
+  const list = leaveApi.useLeaveListInfiniteQuery();
+  const { pages, loadMore } = usePages(list);
+  const both = list.currentData &&
+    balances.currentData && {
+      balances: balances.currentData.balances,
+      requests: pages.flatMap(page => page.requests),
+    };
+  return { remote: useRemoteOfBoth(both, balances, list), loadMore };
 }
 
 /** Until the server answers, one's own request shows as the list has it. */

@@ -7,6 +7,7 @@ import { leaveApi } from '../redux/endpoints/leave';
 import { useDraftPhoto } from './useAttachment';
 import { outcomeOf, useRemote } from './useRemote';
 import { useSubmission } from './useSubmission';
+import { useToast } from './useToast';
 
 // Whatever is picked is well formed, so a picked field can only be empty.
 const resolver = zodResolver(leaveForm.omit({ id: true }), {
@@ -27,6 +28,7 @@ export function useLeaveForm(balances: Balance[]) {
       reason: '',
     },
   });
+  const toast = useToast();
   const photo = useDraftPhoto();
   const [create] = leaveApi.useSendLeaveMutation();
   const { id, submission, send } = useSubmission<Omit<LeaveForm, 'id'>>(
@@ -48,16 +50,20 @@ export function useLeaveForm(balances: Balance[]) {
   const plainProblem = choice && choiceProblem(choice, allowHalfDay);
   const quotable = plainProblem ? null : choice;
   const quote = useRemote(leaveApi.useLeaveQuoteQuery(quotable ?? skipToken));
+  const problem = plainProblem ?? quote.data?.problem ?? null;
 
   return {
     control: form.control,
     dirty: form.formState.isDirty || photo.id !== undefined,
     photo,
     quote: quotable && quote,
-    problem: plainProblem ?? quote.data?.problem ?? null,
+    problem,
     submission,
     submit: form.handleSubmit(fields =>
-      send({ ...fields, attachmentId: photo.id }),
+      // The field that names the problem may have scrolled out of sight.
+      problem
+        ? toast.failure({ code: problem })
+        : send({ ...fields, attachmentId: photo.id }),
     ),
 
     /** Until a later end is chosen, the leave is for the start date alone. */

@@ -7,8 +7,8 @@ import { usePages } from './usePages';
 import { asFailure, outcomeOf } from './useRemote';
 import { useToast } from './useToast';
 
-/** The list of payslips. The one with `openId` opens by itself. */
-export function usePayslips(openId?: string) {
+/** The list of payslips. Each new `link` opens the one that it names. */
+export function usePayslips(link: { openId?: string } | undefined) {
   const format = useFormat();
   const toast = useToast();
   const query = payslipsApi.usePayslipsInfiniteQuery();
@@ -41,10 +41,10 @@ export function usePayslips(openId?: string) {
   });
 
   useEffect(() => {
-    if (openId) {
-      void openLatest(openId);
+    if (link?.openId) {
+      void openLatest(link.openId);
     }
-  }, [openId]);
+  }, [link]);
 
   const openingId = viewing.isLoading && viewing.originalArgs?.payslip.id;
   return {

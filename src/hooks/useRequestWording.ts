@@ -23,7 +23,7 @@ export function useRequestWording(request: Approval) {
     return {
       title: format.list([
         format.localName(request.typeName),
-        format.days(request.days),
+        request.halfDay ? t('leave.aHalfDay') : format.days(request.days),
       ]),
       detail: dates(request.startDate, request.endDate),
     };

@@ -15,13 +15,8 @@ export function CancelAction({ kind, id }: { kind: RequestKind; id: string }) {
   const [asking, setAsking] = useState(false);
 
   async function confirm() {
-    const failure = await cancel();
+    toast.outcome(await cancel(), t('cancelRequest.done'));
     setAsking(false);
-    if (failure) {
-      toast.failure(failure);
-    } else {
-      toast.success(t('cancelRequest.done'));
-    }
   }
 
   return (

@@ -15,8 +15,6 @@ interface Props {
   title: string;
   submission: Submission;
   dirty: boolean;
-  /** A field already says why the form cannot be sent. */
-  blocked?: boolean;
   submitLabel?: string;
   onSubmit(): void;
   children: ReactNode;
@@ -27,7 +25,6 @@ export function FormScreen({
   title,
   submission,
   dirty,
-  blocked,
   submitLabel,
   onSubmit,
   children,
@@ -45,7 +42,6 @@ export function FormScreen({
         <Button
           label={submitLabel ?? t('requestForm.send')}
           busy={busy}
-          disabled={blocked}
           onPress={() => {
             Keyboard.dismiss();
             onSubmit();

@@ -3,7 +3,6 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Message } from '../../components/feedback/Message';
-import { Unloaded } from '../../components/feedback/Unloaded';
 import { Screen } from '../../components/layout/Screen';
 import { List } from '../../components/lists/List';
 import { RequestCard } from '../../components/requests/RequestCard';
@@ -14,8 +13,8 @@ import { BalanceCards } from './BalanceCards';
 
 export function LeaveScreen({ navigation }: TabProps<'Leave'>) {
   const { t } = useTranslation();
-  const { remote, list, requests, loadMore } = useLeave();
-  const balances = remote.data?.balances;
+  const { remote, loadMore } = useLeave();
+  const { balances, requests } = remote.data ?? {};
 
   const header = balances && (
     <>
@@ -27,7 +26,9 @@ export function LeaveScreen({ navigation }: TabProps<'Leave'>) {
           onPress={() => navigation.navigate('NewLeave')}
         />
       )}
-      {requests.length > 0 && <SectionTitle>{t('leave.mine')}</SectionTitle>}
+      {Boolean(requests?.length) && (
+        <SectionTitle>{t('leave.mine')}</SectionTitle>
+      )}
     </>
   );
 
@@ -36,21 +37,17 @@ export function LeaveScreen({ navigation }: TabProps<'Leave'>) {
       <List
         remote={remote}
         header={header}
-        items={balances && requests}
+        items={requests}
         keyOf={({ id }) => id}
         renderItem={request => (
           <RequestCard opens request={{ ...request, kind: 'leave' }} />
         )}
         empty={
-          list.data ? (
-            <Message
-              icon={TreePalm}
-              title={t('leave.empty')}
-              body={t('leave.emptyHelp')}
-            />
-          ) : (
-            <Unloaded remote={list} />
-          )
+          <Message
+            icon={TreePalm}
+            title={t('leave.empty')}
+            body={t('leave.emptyHelp')}
+          />
         }
         onEndReached={loadMore}
       />

@@ -57,7 +57,6 @@ export function NewLeaveForm({ balances }: { balances: Balance[] }) {
       title={t('leave.new')}
       submission={form.submission}
       dirty={form.dirty}
-      blocked={problem !== null}
       onSubmit={form.submit}
     >
       <Controller

@@ -28,6 +28,16 @@ export function PayslipCard({ payslip, saved, opening, onPress }: Props) {
 
   return (
     <Card onPress={onPress} style={styles.card}>
+      <View style={styles.words}>
+        <Text variant="label">{format.month(periodMonth)}</Text>
+        <Text
+          variant="title"
+          maxFontSizeMultiplier={1.5}
+        >{`${amount} ${unit}`}</Text>
+        <Text variant="caption" tone="muted">
+          {t(saved ? 'payslips.saved' : 'payslips.notSaved')}
+        </Text>
+      </View>
       <View style={[styles.disc, { backgroundColor: colors.background }]}>
         {opening ? (
           <ActivityIndicator
@@ -41,24 +51,12 @@ export function PayslipCard({ payslip, saved, opening, onPress }: Props) {
           />
         )}
       </View>
-      <View style={styles.line}>
-        <View style={styles.words}>
-          <Text variant="label">{format.month(periodMonth)}</Text>
-          <Text variant="small" tone="muted">
-            {t(saved ? 'payslips.saved' : 'payslips.notSaved')}
-          </Text>
-        </View>
-        <Text
-          variant="heading"
-          style={styles.words}
-        >{`${amount} ${unit}`}</Text>
-      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   disc: {
     width: 40,
     height: 40,
@@ -66,13 +64,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  line: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: GAP,
-  },
-  words: { flexShrink: 1 },
+  words: { flex: 1 },
 });

@@ -9,9 +9,7 @@ import { PayslipCard } from './PayslipCard';
 
 export function PayslipsScreen({ route }: ScreenProps<'Payslips'>) {
   const { t } = useTranslation();
-  const { remote, payslips, open, loadMore } = usePayslips(
-    route.params?.openId,
-  );
+  const { remote, payslips, open, loadMore } = usePayslips(route.params);
   return (
     <Screen title={t('payslips.title')} subtitle={t('payslips.netPay')}>
       <List
