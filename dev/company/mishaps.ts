@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { LONG_SEGMENT_MS } from '@lerem/core/attendance/days';
 import type { PunchKind } from '@lerem/core/attendance/model';
 import { DAY, HOUR, MINUTE, toIso, toMs } from '@lerem/core/time/units';
@@ -5,6 +6,7 @@ import sharp from 'sharp';
 import { portrait } from '../portraits/portraits';
 import { dueShifts, work } from './attendance';
 import type { Demo, Member } from './demo';
+import type { Happening } from './happenings';
 import { paperwork } from './paperwork';
 import { LOGINS } from './people';
 import { near } from './places';
@@ -12,19 +14,24 @@ import type { PlannedPunch, PlannedShift } from './plan';
 
 const OFFLINE = { createdOffline: true };
 
-/** A member's first two months, with what went wrong in them. */
-export async function workFirstMonths(demo: Demo, member: Member) {
+/** Works a member's first two months, mishaps included, and gives what is left to follow. */
+export async function workFirstMonths(
+  demo: Demo,
+  member: Member,
+): Promise<Happening[]> {
   const shifts = await dueShifts(demo, member);
-  switch (member.person) {
-    case LOGINS.shilan:
-      return workAndCorrect(demo, member, shifts);
-    case LOGINS.karwan:
-      return work(demo, member, withEachFlag(member, shifts));
-    case LOGINS.omar:
-      return work(demo, member, leftOnShift(demo, shifts));
-    default:
-      return work(demo, member, shifts);
+  if (member.person === LOGINS.shilan) {
+    return workAndCorrect(demo, member, shifts);
   }
+  if (member.person === LOGINS.karwan) {
+    raiseEachFlag(member, shifts);
+  }
+  await work(
+    demo,
+    member,
+    member.person === LOGINS.omar ? leftOnShift(demo, shifts) : shifts,
+  );
+  return [];
 }
 
 function punchOf({ punches }: PlannedShift, kind: PunchKind): PlannedPunch {
@@ -39,7 +46,7 @@ function leftOnShift(demo: Demo, shifts: PlannedShift[]): PlannedShift[] {
   return longAgo;
 }
 
-function withEachFlag({ site }: Member, shifts: PlannedShift[]) {
+function raiseEachFlag({ site }: Member, shifts: PlannedShift[]) {
   const alter = (
     shiftsAgo: number,
     kind: PunchKind,
@@ -56,7 +63,6 @@ function withEachFlag({ site }: Member, shifts: PlannedShift[]) {
   alter(4, 'break_end', () => ({ sent: near(site, 320_000, 175) }));
   alter(5, 'out', time => ({ sent: OFFLINE, receivedAt: time - HOUR }));
   alter(7, 'out', time => ({ sent: OFFLINE, receivedAt: time + 4 * DAY }));
-  return shifts;
 }
 
 /** A dim photo that was rejected, and two missed clock-outs, one of them put right. */
@@ -71,44 +77,43 @@ async function workAndCorrect(
   ) as [PlannedShift, PlannedShift, PlannedShift];
 
   const dim = punchOf(rejected, 'in');
-  dim.sent = OFFLINE;
+  const dimId = randomUUID();
+  dim.sent = { ...OFFLINE, id: dimId };
   dim.face = { score: 0.61, photo: await dimPhoto(demo) };
   uncorrected.punches.pop();
   corrected.punches.pop();
+  const rest = shifts.splice(shifts.indexOf(rejected));
   await work(demo, member, shifts);
 
   const { ask } = paperwork(demo, member);
-  await ask(
-    {
-      type: 'attendance_correction',
-      title: 'Missed clock-out',
-      details: 'My battery died. I left at 17:00 as usual.',
-      forDate: corrected.shift.date,
-      correction: { add: [{ kind: 'out', time: corrected.shift.endsAt }] },
-    },
-    { at: toMs(corrected.shift.endsAt) + 16 * HOUR, status: 'approved' },
-  );
-
-  const time = toIso(dim.time);
-  const disputed = await demo.db.attendance.punchesAround(
-    member.employee.id,
-    { from: time, to: time },
-    0,
-  );
-  await ask(
-    {
-      type: 'attendance_correction',
-      title: 'Face check failed after lunch',
-      details:
-        'The power was out and the hall was dark. It is me in the photo.',
-      forDate: rejected.shift.date,
-      correction: {
-        add: [{ kind: 'in', time }],
-        setAside: disputed.map(({ punch }) => punch.id),
+  const rejectedAt = toMs(rejected.shift.endsAt);
+  return [
+    ask(
+      {
+        type: 'attendance_correction',
+        title: 'Missed clock-out',
+        details: 'My battery died. I left at 17:00 as usual.',
+        forDate: corrected.shift.date,
+        correction: { add: [{ kind: 'out', time: corrected.shift.endsAt }] },
       },
-    },
-    { at: toMs(rejected.shift.endsAt) + HOUR },
-  );
+      { at: toMs(corrected.shift.endsAt) + 16 * HOUR, status: 'approved' },
+    ),
+    { at: rejectedAt, happen: () => work(demo, member, rest) },
+    ask(
+      {
+        type: 'attendance_correction',
+        title: 'Face check failed after lunch',
+        details:
+          'The power was out and the hall was dark. It is me in the photo.',
+        forDate: rejected.shift.date,
+        correction: {
+          add: [{ kind: 'in', time: toIso(dim.time) }],
+          setAside: [dimId],
+        },
+      },
+      { at: rejectedAt + HOUR },
+    ),
+  ];
 }
 
 async function dimPhoto({ faceMatcher }: Demo) {

@@ -18,6 +18,7 @@ import {
 } from '@lerem/server/requests/decide';
 import { submitRequest } from '@lerem/server/requests/submit';
 import type { Demo, Member } from './demo';
+import type { Happening } from './happenings';
 
 const ANSWERED_AFTER_MS = 137 * MINUTE;
 
@@ -52,7 +53,7 @@ interface Desk<Schema extends z.ZodType> {
   ): Promise<unknown>;
 }
 
-/** Makes a member's requests in the past, through the server's own services. */
+/** A member's past requests, made through the server's own services. */
 export function paperwork({ db }: Demo, { employee }: Member) {
   async function attach(photo: Buffer, at: number): Promise<string> {
     const id = randomUUID();
@@ -62,33 +63,36 @@ export function paperwork({ db }: Demo, { employee }: Member) {
 
   const filing =
     <Schema extends z.ZodType>(desk: Desk<Schema>) =>
-    async (
+    (
       fields: Omit<z.input<Schema>, 'id'>,
       { at, status = 'pending', comment, photo }: Course,
-    ) => {
-      const attachmentId = photo && (await attach(photo, at));
-      const form = desk.schema.parse({
-        ...fields,
-        id: randomUUID(),
-        attachmentId,
-      });
-      const answeredAt = at + ANSWERED_AFTER_MS;
-      await db.forEmployee(employee.id, async stores => {
-        const { id } = await desk.submit(stores, employee, form, at);
-        if (status === 'cancelled') {
-          await desk.cancel(stores, id, employee, answeredAt);
-        } else if (status !== 'pending') {
-          const decider = await stores.employees.deciderOf(employee.id);
-          await desk.decide(
-            stores,
-            id,
-            decider ?? 'hr',
-            { status, comment },
-            answeredAt,
-          );
-        }
-      });
-    };
+    ): Happening => ({
+      at,
+      async happen() {
+        const attachmentId = photo && (await attach(photo, at));
+        const form = desk.schema.parse({
+          ...fields,
+          id: randomUUID(),
+          attachmentId,
+        });
+        const answeredAt = at + ANSWERED_AFTER_MS;
+        await db.forEmployee(employee.id, async stores => {
+          const { id } = await desk.submit(stores, employee, form, at);
+          if (status === 'cancelled') {
+            await desk.cancel(stores, id, employee, answeredAt);
+          } else if (status !== 'pending') {
+            const decider = await stores.employees.deciderOf(employee.id);
+            await desk.decide(
+              stores,
+              id,
+              decider ?? 'hr',
+              { status, comment },
+              answeredAt,
+            );
+          }
+        });
+      },
+    });
 
   return {
     askLeave: filing({

@@ -3,6 +3,7 @@ import { addDays } from '@lerem/core/time/dates';
 import { instantInZone } from '@lerem/core/time/zones';
 import { calendarOf, membersOf, todayOf, type Demo, type Member } from './demo';
 import { paperPhoto } from './documents';
+import type { Happening } from './happenings';
 import { paperwork } from './paperwork';
 import { LOGINS, ON_LEAVE } from './people';
 import { TIMEZONE } from './places';
@@ -37,140 +38,142 @@ async function deskOf(demo: Demo, person: Member['person']) {
 }
 
 /** Requests that were settled some time ago. The history then leaves their leave free. */
-export async function fileOldRequests(
+export async function oldRequests(
   demo: Demo,
   { annual, sick }: LeaveTypeIds,
-) {
+): Promise<Happening[]> {
   const { ask, askLeave, day, days, morningOf } = await deskOf(
     demo,
     LOGINS.shilan,
   );
-  await askLeave(
-    { leaveTypeId: annual, ...days(-22, -21), reason: 'A trip to Rawanduz' },
-    {
-      at: morningOf(-30),
-      status: 'rejected',
-      comment: 'That is stocktaking week. Could you take the week after?',
-    },
-  );
-  await askLeave(
-    { leaveTypeId: annual, ...days(-16, -15), reason: 'A trip to Rawanduz' },
-    { at: morningOf(-28), status: 'approved', comment: 'Enjoy it.' },
-  );
-  await askLeave(
-    { leaveTypeId: annual, ...days(3) },
-    { at: morningOf(-12), status: 'cancelled' },
-  );
-  await askLeave(
-    { leaveTypeId: sick, ...days(-9), halfDay: true, reason: 'Dentist' },
-    {
-      at: morningOf(-10),
-      status: 'approved',
-      photo: await paperPhoto('Citadel Dental Clinic', [
-        'Appointment card',
-        LOGINS.shilan.name,
-        `${day(-9)} at 14:00`,
-      ]),
-    },
-  );
-  await ask(
-    {
-      type: 'equipment',
-      title: 'A second monitor',
-      details: 'For comparing stock sheets.',
-    },
-    {
-      at: morningOf(-25),
-      status: 'rejected',
-      comment: 'The budget is spent. Ask me again next quarter.',
-    },
-  );
-  await ask(
-    { type: 'other', title: 'A parking space' },
-    { at: morningOf(-18), status: 'cancelled' },
-  );
-
   const karwan = await deskOf(demo, LOGINS.karwan);
-  await karwan.askLeave(
-    { leaveTypeId: annual, ...karwan.days(8, 9) },
-    { at: karwan.morningOf(-8), status: 'approved' },
-  );
-
   const nazdar = await deskOf(demo, ON_LEAVE);
   const today = todayOf(demo);
-  await nazdar.askLeave(
-    {
-      leaveTypeId: annual,
-      startDate: addDays(today, -1),
-      endDate: addDays(today, 2),
-    },
-    { at: nazdar.morningOf(-10), status: 'approved' },
-  );
+
+  return [
+    askLeave(
+      { leaveTypeId: annual, ...days(-22, -21), reason: 'A trip to Rawanduz' },
+      {
+        at: morningOf(-30),
+        status: 'rejected',
+        comment: 'That is stocktaking week. Could you take the week after?',
+      },
+    ),
+    askLeave(
+      { leaveTypeId: annual, ...days(-16, -15), reason: 'A trip to Rawanduz' },
+      { at: morningOf(-28), status: 'approved', comment: 'Enjoy it.' },
+    ),
+    askLeave(
+      { leaveTypeId: annual, ...days(3) },
+      { at: morningOf(-12), status: 'cancelled' },
+    ),
+    askLeave(
+      { leaveTypeId: sick, ...days(-9), halfDay: true, reason: 'Dentist' },
+      {
+        at: morningOf(-10),
+        status: 'approved',
+        photo: await paperPhoto('Citadel Dental Clinic', [
+          'Appointment card',
+          LOGINS.shilan.name,
+          `${day(-9)} at 14:00`,
+        ]),
+      },
+    ),
+    ask(
+      {
+        type: 'equipment',
+        title: 'A second monitor',
+        details: 'For comparing stock sheets.',
+      },
+      {
+        at: morningOf(-25),
+        status: 'rejected',
+        comment: 'The budget is spent. Ask me again next quarter.',
+      },
+    ),
+    ask(
+      { type: 'other', title: 'A parking space' },
+      { at: morningOf(-18), status: 'cancelled' },
+    ),
+    karwan.askLeave(
+      { leaveTypeId: annual, ...karwan.days(8, 9) },
+      { at: karwan.morningOf(-8), status: 'approved' },
+    ),
+    nazdar.askLeave(
+      {
+        leaveTypeId: annual,
+        startDate: addDays(today, -1),
+        endDate: addDays(today, 2),
+      },
+      { at: nazdar.morningOf(-10), status: 'approved' },
+    ),
+  ];
 }
 
 /** Requests that are still news to someone. */
-export async function fileRecentRequests(
+export async function recentRequests(
   demo: Demo,
   { annual, sick }: LeaveTypeIds,
-) {
+): Promise<Happening[]> {
   const { ask, askLeave, day, days, morningOf } = await deskOf(
     demo,
     LOGINS.shilan,
   );
-  await ask(
-    {
-      type: 'document',
-      title: 'Employment letter',
-      details: 'In English, for a visa application.',
-    },
-    {
-      at: morningOf(-3),
-      status: 'approved',
-      comment: 'It is ready at the front desk.',
-    },
-  );
-  await askLeave(
-    { leaveTypeId: annual, ...days(7, 9), reason: 'My sister’s wedding' },
-    { at: morningOf(-2) },
-  );
-  await ask(
-    {
-      type: 'expense',
-      title: 'Taxi to the customs office',
-      details: '12,000 IQD, there and back.',
-      forDate: day(-2),
-    },
-    {
-      at: morningOf(-1),
-      photo: await paperPhoto('Citadel Taxi', [
-        day(-2),
-        'Two journeys',
-        'Total 12,000 IQD',
-        'Paid in cash',
-      ]),
-    },
-  );
-
   const lana = await deskOf(demo, LOGINS.lana);
-  await lana.askLeave(
-    { leaveTypeId: sick, ...lana.days(4, 5), reason: 'A small operation' },
-    {
-      at: lana.morningOf(-1),
-      photo: await paperPhoto('Park Street Clinic', [
-        LOGINS.lana.name,
-        'needs two days of rest',
-        `from ${lana.day(4)}.`,
-      ]),
-    },
-  );
-
   const omar = await deskOf(demo, LOGINS.omar);
-  await omar.ask(
-    {
-      type: 'face_reenroll',
-      title: 'إعادة تسجيل الوجه',
-      details: 'سأبدأ بارتداء نظارة طبية.',
-    },
-    { at: omar.morningOf(-3) },
-  );
+
+  return [
+    ask(
+      {
+        type: 'document',
+        title: 'Employment letter',
+        details: 'In English, for a visa application.',
+      },
+      {
+        at: morningOf(-3),
+        status: 'approved',
+        comment: 'It is ready at the front desk.',
+      },
+    ),
+    askLeave(
+      { leaveTypeId: annual, ...days(7, 9), reason: 'My sister’s wedding' },
+      { at: morningOf(-2) },
+    ),
+    ask(
+      {
+        type: 'expense',
+        title: 'Taxi to the customs office',
+        details: '12,000 IQD, there and back.',
+        forDate: day(-2),
+      },
+      {
+        at: morningOf(-1),
+        photo: await paperPhoto('Citadel Taxi', [
+          day(-2),
+          'Two journeys',
+          'Total 12,000 IQD',
+          'Paid in cash',
+        ]),
+      },
+    ),
+    lana.askLeave(
+      { leaveTypeId: sick, ...lana.days(4, 5), reason: 'A small operation' },
+      {
+        at: lana.morningOf(-1),
+        photo: await paperPhoto('Park Street Clinic', [
+          LOGINS.lana.name,
+          'needs two days of rest',
+          `from ${lana.day(4)}.`,
+        ]),
+      },
+    ),
+    omar.ask(
+      {
+        type: 'face_reenroll',
+        title: 'إعادة تسجيل الوجه',
+        details: 'سأبدأ بارتداء نظارة طبية.',
+      },
+      { at: omar.morningOf(-3) },
+    ),
+  ];
 }

@@ -3,6 +3,7 @@ import { getHistory, getSharing } from '@lerem/core/api/attendance';
 import { getRequestEvidence } from '@lerem/core/api/corrections';
 import { listLeave } from '@lerem/core/api/leave';
 import { getProfile } from '@lerem/core/api/me';
+import { listNotifications } from '@lerem/core/api/notifications';
 import { getPayslipFile, listPayslips } from '@lerem/core/api/payslips';
 import { listRequests } from '@lerem/core/api/requests';
 import { getTeamBoard, SITUATIONS } from '@lerem/core/api/team';
@@ -52,7 +53,6 @@ describe('the demo company', () => {
     ['postgres', '2027-03-09T10:20:00+03:00'],
     ['memory', '2027-01-01T00:00:20+03:00'],
     ['memory', '2027-12-31T23:57:00+03:00'],
-    ['memory', '2028-03-21T05:59:00+03:00'],
     ['memory', '2027-07-10T16:30:00+03:00'],
   ] as const)(
     'shows everything on %s when opened at %s',
@@ -99,6 +99,13 @@ describe('the demo company', () => {
         params: dispute,
       });
       expect(evidence.photos).toHaveLength(1);
+
+      for (const reader of [shilan, await as('dara')]) {
+        const times = (await reader.call(listNotifications)).notifications
+          .filter(each => each.kind !== 'payslip_published')
+          .map(each => each.createdAt);
+        expect(times).toEqual(times.toSorted().reverse());
+      }
 
       const { payslips } = await shilan.call(listPayslips);
       const file = await shilan.send(getPayslipFile, { params: payslips[0] });

@@ -3,23 +3,22 @@ import { toIso } from '@lerem/core/time/units';
 import { findSharedFaces } from '@lerem/server/face/shared-faces';
 import { membersOf, periodOf, type Demo, type Member } from './demo';
 import { enrollAll } from './faces';
+import { play } from './happenings';
 import { addHolidays } from './holidays';
 import { workFirstMonths } from './mishaps';
 import { publishPayslips } from './payslips';
 import { LOGINS, PEOPLE } from './people';
 import { SITES, TIMEZONE } from './places';
-import {
-  fileOldRequests,
-  fileRecentRequests,
-  type LeaveTypeIds,
-} from './requests';
+import { oldRequests, recentRequests, type LeaveTypeIds } from './requests';
 import { extendRota } from './rota';
 
 /** Fills an empty server with the demo company and its last two months. */
 export async function seedCompany(demo: Demo): Promise<void> {
   const members = await hireEveryone(demo);
-  const forEach = (task: (member: Member) => unknown) =>
+  const forEach = <T>(task: (member: Member) => Promise<T>) =>
     Promise.all(members.map(task));
+  const { notifications } = demo.db;
+  const readAt = toIso(demo.now());
 
   const leaveTypes = await addLeaveTypes(demo, members);
   await addHolidays(demo);
@@ -29,15 +28,24 @@ export async function seedCompany(demo: Demo): Promise<void> {
     members.filter(({ person }) => person !== LOGINS.roza),
   );
 
-  await fileOldRequests(demo, leaveTypes);
-  await publishPayslips(demo, 3);
-  await publishPayslips(demo, 2);
+  await play(await oldRequests(demo, leaveTypes));
   await forEach(({ employee }) =>
-    demo.db.notifications.markAllRead(employee.id, toIso(demo.now())),
+    notifications.markAllRead(employee.id, readAt),
   );
 
-  await forEach(member => workFirstMonths(demo, member));
-  await fileRecentRequests(demo, leaveTypes);
+  const mishaps = await forEach(member => workFirstMonths(demo, member));
+  await play([...mishaps.flat(), ...(await recentRequests(demo, leaveTypes))]);
+
+  // A payslip cannot be backdated, so all come last, and only the latest is left unread.
+  for (const monthsAgo of [3, 2]) {
+    await publishPayslips(demo, monthsAgo);
+    await forEach(async ({ employee }) => {
+      const [latest] = await notifications.page(employee.id, { limit: 1 });
+      if (latest?.news.kind === 'payslip_published') {
+        await notifications.markRead(employee.id, latest.id, readAt);
+      }
+    });
+  }
   await publishPayslips(demo, 1);
   await findSharedFaces(demo);
 }

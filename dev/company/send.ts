@@ -23,7 +23,7 @@ export async function sendPunches(
   await db.forEmployee(employee.id, async stores => {
     const punches = [];
     for (const { kind, time, sent, face } of planned) {
-      const id = randomUUID();
+      const id = sent?.id ?? randomUUID();
       const deviceTime = toIso(time);
       await stores.faces.addCheck(employee.id, {
         ...MATCHED,

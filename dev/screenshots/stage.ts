@@ -21,7 +21,9 @@ export async function withStage<T>(
   { release = false } = {},
 ): Promise<T> {
   const app = await buildApp({ release });
-  const browser = await launchBrowser();
+  const browser = await launchBrowser({ handleSIGINT: false });
+  // With no browser the work fails, and the database is then dropped as usual.
+  process.on('SIGINT', () => browser.close());
   const company = await startCompany({
     browser,
     appFolder: app.folder,

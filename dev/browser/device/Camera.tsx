@@ -11,13 +11,20 @@ import type { Scene } from '../surroundings';
 import { surroundings } from '../this-phone';
 import emptyRoom from './empty-room.svg';
 import { photoFolder } from './files';
+import receipt from './receipt.svg';
 import { takeShot } from './shot';
 
+const RECEIPT: Scene = { picture: receipt };
+
+const isPortrait = (scene: Scene) =>
+  typeof scene === 'object' && 'portrait' in scene;
+
 export function Camera({ ref, facing, onReady, onError }: CameraProps) {
-  const { camera: scene } = useSyncExternalStore(
+  const { camera } = useSyncExternalStore(
     surroundings.subscribe,
     surroundings.get,
   );
+  const scene = facing === 'back' && isPortrait(camera) ? RECEIPT : camera;
   const still = useRef<HTMLImageElement>(null);
   const video = useRef<HTMLVideoElement>(null);
   const fail = useEffectEvent(onError);
@@ -29,8 +36,10 @@ export function Camera({ ref, facing, onReady, onError }: CameraProps) {
       if (!view) {
         throw new Error('The camera is not running');
       }
-      const handHeld = typeof scene === 'object' && 'portrait' in scene;
-      await photoFolder.write(name, await takeShot(view, limits, handHeld));
+      await photoFolder.write(
+        name,
+        await takeShot(view, limits, isPortrait(scene)),
+      );
     },
   }));
 

@@ -13,6 +13,7 @@ interface Point {
 }
 
 const MARGIN_PX = 28;
+const DOT_PX = 12;
 const LEAST_SPAN_M = 200;
 export const LABEL_HEIGHT_PX = 24;
 
@@ -47,13 +48,22 @@ export function plot(sites: Site[], pins: MapPin[], size: Size) {
     };
   };
 
-  const taken: Box[] = [];
-  return {
-    sites: sites.map(site => ({
-      site,
-      ...toPixels(site),
-      radius: site.radiusM * scale,
+  const fences = sites.map(site => ({
+    site,
+    ...toPixels(site),
+    radius: site.radiusM * scale,
+  }));
+  const taken: Box[] = [
+    ...pins.map(pin => ({ ...toPixels(pin), width: DOT_PX, height: DOT_PX })),
+    ...fences.map(({ site, x, y, radius }) => ({
+      x,
+      y: y + radius + DOT_PX,
+      width: widthOf(site.name),
+      height: DOT_PX,
     })),
+  ];
+  return {
+    sites: fences,
     pins: pins.map(pin => {
       const point = toPixels(pin);
       const label = placeLabel(point, pin.label, taken, size);
@@ -63,6 +73,8 @@ export function plot(sites: Site[], pins: MapPin[], size: Size) {
   };
 }
 
+const widthOf = (text: string) => text.length * 6.2 + 18;
+
 function metresFrom(origin: Coordinates, { lat, lng }: Coordinates): Point {
   return {
     x: Math.sign(lng - origin.lng) * distanceM(origin, { ...origin, lng }),
@@ -70,12 +82,12 @@ function metresFrom(origin: Coordinates, { lat, lng }: Coordinates): Point {
   };
 }
 
-/** A label, by its centre. */
-type Box = Point & { width: number };
+/** Placed by its centre. */
+type Box = Point & Size;
 
-/** Above its pin, or in the nearest row where it covers no other label. */
+/** Above its pin, or in the nearest row where it covers nothing. */
 function placeLabel(pin: Point, text: string, taken: Box[], size: Size): Box {
-  const width = Math.min(text.length * 6.2 + 18, size.width);
+  const width = Math.min(widthOf(text), size.width);
   const x = Math.min(
     Math.max(pin.x, width / 2 + 4),
     size.width - width / 2 - 4,
@@ -85,13 +97,14 @@ function placeLabel(pin: Point, text: string, taken: Box[], size: Size): Box {
     x,
     y: pin.y + rows * row,
     width,
+    height: LABEL_HEIGHT_PX,
   }));
   const isFree = (box: Box) =>
     box.y > row / 2 &&
     box.y < size.height - row / 2 &&
     taken.every(
       other =>
-        Math.abs(other.y - box.y) >= LABEL_HEIGHT_PX ||
+        Math.abs(other.y - box.y) >= (other.height + box.height) / 2 ||
         Math.abs(other.x - box.x) >= (other.width + box.width) / 2,
     );
   return boxes.find(isFree) ?? boxes[0]!;
