@@ -49,7 +49,7 @@ export function explainRefusal(refusal: PunchRefusal, format: Format): string {
       });
     case 'clock_wrong':
       return i18n.t('refusal.clock_wrong.body', {
-        duration: format.duration(Math.abs(Math.round(refusal.minutesOff))),
+        minutes: format.number(Math.abs(Math.round(refusal.minutesOff))),
       });
     default:
       return i18n.t(`refusal.${refusal.reason}.body`);

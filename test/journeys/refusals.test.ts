@@ -1,0 +1,119 @@
+import { expect } from 'vitest';
+import { MINUTE, SECOND } from '@lerem/core/time/units';
+import { ALLOWED } from '../../dev/browser/surroundings';
+import { near, SITES } from '../../dev/company/places';
+import { storedPunches, takePunchPhoto } from './punch-steps';
+import { journey } from './support/journey';
+
+const ON_SITE = near(SITES.office);
+const ALL_WELL = {
+  position: ON_SITE,
+  camera: { portrait: 1 },
+  permissions: ALLOWED,
+};
+
+const BEFORE_THE_PHOTO = [
+  ['Location too imprecise', { position: { ...ON_SITE, accuracyM: 150 } }],
+  ['Location not found', { position: 'no_fix' }],
+  ['Location is switched off', { position: 'switched_off' }],
+  [
+    'Location permission needed',
+    { permissions: { ...ALLOWED, location: 'blocked' } },
+  ],
+  [
+    'Precise location needed',
+    { permissions: { ...ALLOWED, location: 'approximate' } },
+  ],
+  [
+    'Camera permission needed',
+    { permissions: { ...ALLOWED, camera: 'blocked' } },
+  ],
+  ['The camera didn’t work', { camera: 'broken' }],
+];
+
+journey(
+  '500 m from the site nothing is stored, and the manager can be asked',
+  async ({ company }) => {
+    const phone = await company.open(await company.hire(), {
+      position: near(company.site, 500),
+    });
+    await phone.tap('Clock in');
+    await phone.see('Outside site', 'You are 400 m outside Head office.');
+    await phone.expectAccessible();
+    await phone.tap('Ask my manager to add this punch');
+    await phone.seeNo('Outside site');
+    await phone.see('Clock in', '08:00');
+
+    await phone.restart();
+    await phone.see('Off shift', '0 to sync');
+    expect(await storedPunches(company)).toEqual([]);
+  },
+);
+
+journey(
+  'each fault of place, permission or camera is named, and Retry works once it is gone',
+  async ({ company }) => {
+    const phone = await company.open(await company.hire({ portrait: 1 }), {
+      position: near(company.site, 500),
+    });
+    await phone.tap('Clock in');
+    await phone.see('Outside site');
+    for (const [title, fault] of BEFORE_THE_PHOTO) {
+      await phone.set({ ...ALL_WELL, ...fault });
+      await phone.tap('Retry');
+      if (fault.position && fault.position !== 'switched_off') {
+        await phone.see('Finding your location');
+        await expect
+          .poll(phone.system)
+          .toMatchObject({ watchingPosition: true });
+        await company.advance(21 * SECOND);
+      }
+      await phone.see(title, 'Ask my manager to add this punch');
+    }
+    expect(await storedPunches(company)).toEqual([]);
+
+    await phone.set(ALL_WELL);
+    await phone.tap('Retry');
+    await phone.tap('Take photo');
+    await phone.see('Clocked in');
+  },
+);
+
+journey(
+  'another person’s face and an empty room are refused',
+  async ({ company }) => {
+    const phone = await company.open(await company.hire({ portrait: 1 }), {
+      camera: { portrait: 2 },
+    });
+    await takePunchPhoto(phone, 'in');
+    await phone.see('Face not matched');
+    for (const [camera, result] of [
+      ['no_face', 'No clear face'],
+      [{ portrait: 1 }, 'Clocked in'],
+    ]) {
+      expect(await storedPunches(company)).toEqual([]);
+      await phone.set({ camera });
+      await phone.tap('Retry');
+      await phone.tap('Take photo');
+      await phone.see(result);
+    }
+  },
+);
+
+journey(
+  'a phone whose clock is 10 minutes off is told to fix it',
+  async ({ company }) => {
+    const phone = await company.open(await company.hire(), {
+      clockErrorMs: -10 * MINUTE,
+    });
+    await phone.tap('Clock in');
+    await phone.see('Your phone’s clock is wrong', 'It is off by 10 min.');
+    expect(await storedPunches(company)).toEqual([]);
+  },
+);
+
+journey('someone with no site is sent to HR', async ({ company }) => {
+  const phone = await company.open(await company.hire({ siteIds: [] }));
+  await phone.tap('Clock in');
+  await phone.see('No site assigned');
+});
