@@ -34,9 +34,13 @@ function isPassing(error: unknown): boolean {
 
 async function connect(pool: pg.Pool): Promise<PostgresPoolClient> {
   const client = await pool.connect().catch(outage);
-  let broken = false;
+  let brokenBy: unknown;
 
   async function query(text: string, values: unknown[]) {
+    if (brokenBy) {
+      // Closing the connection rolls back, with no second time-out to wait for.
+      outage(brokenBy);
+    }
     const name = values.length > 0 ? statementName(text) : undefined;
     try {
       return await client.query({ name, text, values });
@@ -44,7 +48,7 @@ async function connect(pool: pg.Pool): Promise<PostgresPoolClient> {
       if (!isPassing(error)) {
         throw error;
       }
-      broken = true;
+      brokenBy = error;
       return outage(error);
     }
   }
@@ -52,7 +56,7 @@ async function connect(pool: pg.Pool): Promise<PostgresPoolClient> {
   return {
     // The other overload is for cursors, which nothing here uses.
     query: query as unknown as PostgresPoolClient['query'],
-    release: () => client.release(broken),
+    release: () => client.release(Boolean(brokenBy)),
   };
 }
 

@@ -49,6 +49,8 @@ const BAD_VALUES = [
   ...[
     '2027-03-07T24:61:00Z',
     '1970-01-01T00:00:00+23:59',
+    '1970-01-02T00:00:00Z',
+    '2199-12-30T23:59:59Z',
     '2199-12-31T23:59:59.999999999-23:59',
   ],
 ];
@@ -130,6 +132,7 @@ describeContract('bad input', world => {
   let url: string;
   let token: string;
   let me: Client;
+  let manager: Client;
   let known: object;
 
   beforeAll(async () => {
@@ -147,6 +150,7 @@ describeContract('bad input', world => {
     url = (server ?? world).url;
     token = tokens.accessToken;
     me = createClient(url, token);
+    manager = (await server?.signIn(team.manager)) ?? team.manager;
     known = {
       leaveTypeId: (await team.balances())[0].leaveTypeId,
       'date-time': toIso((server ? Date.now() : world.clock.now()) - MINUTE),
@@ -229,12 +233,18 @@ describeContract('bad input', world => {
     });
   });
 
-  it('leaves every route readable afterwards', async () => {
+  it('leaves every route readable, for the sender and their manager', async () => {
     for (const [, endpoint] of endpoints.filter(
       ([, { method }]) => method === 'GET',
     )) {
-      const { status } = await me.send(endpoint, sampleInput(endpoint));
-      expect(status).toBeOneOf([200, 404]);
+      const { params, query } = sampleInput(endpoint);
+      for (const reader of [me, manager]) {
+        const { status } = await reader.send(endpoint, {
+          params,
+          query: { ...query, cursor: undefined },
+        });
+        expect(status, endpoint.path).toBe(params ? 404 : 200);
+      }
     }
     expect(await me.call(getProfile)).toMatchObject({ faceEnrolled: true });
   });
