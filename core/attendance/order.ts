@@ -5,6 +5,8 @@ import { nextState, type ShiftState } from './state-machine';
 
 const KIND_ORDER: PunchKind[] = ['break_end', 'break_start', 'out', 'in'];
 const STANDING_ORDER = ['earning', 'awaiting_approval', 'void'];
+/** Far more punches than honestly share an instant. It bounds the search. */
+const LONGEST_TIE = 20;
 
 /** Of two punches with one id, the later in the list wins. */
 export function inTimeOrder(punches: readonly Punch[]): Punch[] {
@@ -31,7 +33,8 @@ export function takeNext(
   state: ShiftState,
 ): Punch {
   const first = ordered[index] as Punch;
-  for (let at = index; at < ordered.length; at++) {
+  const end = Math.min(ordered.length, index + LONGEST_TIE);
+  for (let at = index; at < end; at++) {
     const tied = ordered[at] as Punch;
     if (at > index && toMs(tied.deviceTime) !== toMs(first.deviceTime)) {
       break;

@@ -2,7 +2,7 @@ import type { Punch } from './model';
 import { inTimeOrder, takeNext } from './order';
 import { isUnapproved, standingOf } from './standing';
 import type { ShiftState } from './state-machine';
-import { takesPart } from './takes-part';
+import { lookAhead, takesPart } from './takes-part';
 
 /** An `in` with the punches that pair with it, whether or not they earn. */
 export interface Pair {
@@ -22,17 +22,18 @@ export interface Pairing {
 export function pairPunches(punches: readonly Punch[]): Pairing {
   const pairing: Pairing = { pairs: [], strays: [], placed: [] };
   const ordered = inTimeOrder(punches);
+  const following = lookAhead(ordered);
   let open: Pair | null = null;
+  let unpaidFrom: Punch | null = null;
 
   for (let index = 0; index < ordered.length; index++) {
     const state = stateOf(open);
     const punch = takeNext(ordered, index, state);
-    const pairs = takesPart(punch, state, open?.in, () =>
-      ordered.slice(index + 1),
-    );
+    const pairs = takesPart(punch, state, open?.in, () => following(index));
 
     if (pairs && punch.kind === 'in') {
       open = { in: punch, breaks: [], out: null };
+      unpaidFrom = null;
       pairing.pairs.push(open);
     }
     const owner = open && punch.kind !== 'in' ? open.in : punch;
@@ -46,10 +47,11 @@ export function pairPunches(punches: readonly Punch[]): Pairing {
     } else if (punch.kind === 'out') {
       open.out = punch;
       open = null;
-    } else if (punch.kind === 'break_end' && !hasUnpaidBreak(open)) {
+    } else if (punch.kind === 'break_end' && !unpaidFrom) {
       pairing.strays.push(punch);
     } else {
       open.breaks.push(punch);
+      unpaidFrom = unpaidAfter(unpaidFrom, punch);
     }
   }
   return pairing;
@@ -63,32 +65,33 @@ export function stateOf(pair: Pair | null): ShiftState {
   return pair.breaks.at(-1)?.kind === 'break_start' ? 'on_break' : 'on_shift';
 }
 
-/**
- * The unpaid spans of a pair. Any start begins one and only an earning end
- * closes it, so that a rejected punch never earns time. A break that is
- * wholly a proposal has its proposed length, and is gone once declined.
- */
+/** The unpaid spans of a pair. A break that was wholly declined is gone. */
 export function unpaidBreaks(
   pair: Pair,
 ): { start: Punch; end: Punch | null }[] {
+  const isDeclined = (punch: Punch) =>
+    isUnapproved(punch) && standingOf(punch) === 'void';
   const spans: { start: Punch; end: Punch | null }[] = [];
   let start: Punch | null = null;
   for (const punch of pair.breaks) {
-    if (punch.kind === 'break_start') {
-      start ??= punch;
-    } else if (start && isUnapproved(start) && isUnapproved(punch)) {
-      if (standingOf(start) !== 'void' || standingOf(punch) !== 'void') {
-        spans.push({ start, end: punch });
-      }
-      start = null;
-    } else if (start && standingOf(punch) === 'earning') {
+    const next = unpaidAfter(start, punch);
+    if (start && !next && !(isDeclined(start) && isDeclined(punch))) {
       spans.push({ start, end: punch });
-      start = null;
     }
+    start = next;
   }
   return start ? [...spans, { start, end: pair.out }] : spans;
 }
 
-function hasUnpaidBreak(pair: Pair): boolean {
-  return unpaidBreaks(pair).at(-1)?.end === null;
+/**
+ * The start of the unpaid span that runs on after a break punch. Any start
+ * begins one and only an earning end closes it, so that a rejected punch never
+ * earns time. A break that is wholly a proposal has its proposed length.
+ */
+function unpaidAfter(start: Punch | null, punch: Punch): Punch | null {
+  if (punch.kind === 'break_start') {
+    return start ?? punch;
+  }
+  const whollyProposed = !!start && isUnapproved(start) && isUnapproved(punch);
+  return whollyProposed || standingOf(punch) === 'earning' ? null : start;
 }

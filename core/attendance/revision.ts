@@ -5,6 +5,7 @@ import { standingOf } from './standing';
 import {
   privateStretches,
   stateChanges,
+  without,
   type StateChange,
   type Stretch,
 } from './timeline';
@@ -25,7 +26,7 @@ export interface Revision {
   days: Day[];
   states: StateChange[];
   gone: { dates: string[]; inPunchIds: string[]; stateTimes: string[] };
-  /** Private stretches that hold what used to be working time. */
+  /** What used to be working time, and is private now. */
   madePrivate: Stretch[];
 }
 
@@ -42,21 +43,22 @@ export function covers(
 ): boolean {
   const times = changed.map(punch => toMs(punch.deviceTime));
   const [first, last] = [Math.min(...times), Math.max(...times)];
-  const starts = freshStarts(window);
-  const before = starts.filter(start => start < first);
-  const after = starts.filter(start => start > last);
-  if (before.length === 0 || after.length === 0) {
+  const starts = freshStarts(window, changed);
+  const from = starts.filter(start => start < first).at(-1);
+  const until = starts.find(start => start > last);
+  if (from === undefined || until === undefined) {
     return false;
   }
-  const [from, until] = [Math.max(...before), Math.min(...after)];
-  const midnights = [...window.punches, ...changed]
+  const [earliest = from, latest = until] = [starts[0], starts.at(-1)];
+  return [...window.punches, ...changed]
     .filter(({ deviceTime }) => from <= toMs(deviceTime))
     .filter(({ deviceTime }) => toMs(deviceTime) < until)
-    .map(punch => toMs(punch.date));
-  return (
-    Math.min(...before) < Math.min(...midnights) - ZONE_FURTHEST_AHEAD &&
-    Math.max(...after) >= Math.max(...midnights) + DAY + ZONE_FURTHEST_BEHIND
-  );
+    .map(punch => toMs(punch.date))
+    .every(
+      midnight =>
+        earliest < midnight - ZONE_FURTHEST_AHEAD &&
+        latest >= midnight + DAY + ZONE_FURTHEST_BEHIND,
+    );
 }
 
 /** Compares the punches of a covering window before and after a change. */
@@ -71,7 +73,11 @@ export function revise(
     same: (a, b) =>
       a.state === b.state && a.inAt === b.inAt && a.date === b.date,
   });
-  const wasPrivate = privateStretches(oldStates);
+  const stretches = differences(
+    privateStretches(oldStates),
+    privateStretches(newStates),
+    { keyOf: ({ from }) => String(from), same: (a, b) => a.until === b.until },
+  );
   return {
     days: days.after,
     states: states.after,
@@ -80,9 +86,8 @@ export function revise(
       inPunchIds: lost(days, day => day.segments.map(each => each.inPunchId)),
       stateTimes: lost(states, state => [state.since]),
     },
-    madePrivate: privateStretches(newStates).filter(
-      ({ from, until }) =>
-        !wasPrivate.some(old => old.from <= from && until <= old.until),
+    madePrivate: stretches.after.flatMap(stretch =>
+      without(stretch, stretches.before),
     ),
   };
 }
@@ -116,16 +121,32 @@ function isSameDay(a: Day, b: Day): boolean {
 
 /**
  * The times from which pairing owes nothing to earlier punches: each `in` that
- * earns and shares its instant with no punch, and history's ends.
+ * is sure to pair and shares its instant with no punch, and history's ends.
  */
-function freshStarts({ punches, hasEarlier, hasLater }: PunchWindow): number[] {
+function freshStarts(
+  { punches, hasEarlier, hasLater }: PunchWindow,
+  changed: readonly Punch[],
+): number[] {
   const times = punches.map(punch => toMs(punch.deviceTime));
+  const seenFrom = hasEarlier ? (times[0] ?? Infinity) : -Infinity;
+  const proposedDates = new Set(
+    [...punches, ...changed]
+      .filter(({ kind, proposal }) => kind === 'in' && proposal)
+      .map(({ date }) => date),
+  );
+  // Only a proposed `in` of its own date can take a rejected one's place.
+  const pairs = (punch: Punch) =>
+    standingOf(punch) === 'earning' ||
+    (!punch.withdrawn &&
+      !proposedDates.has(punch.date) &&
+      seenFrom < toMs(punch.date) - ZONE_FURTHEST_AHEAD);
   const starts = times.filter((time, index) => {
     const punch = punches[index] as Punch;
     const previous = times[index - 1] ?? (hasEarlier ? time : -Infinity);
     const next = times[index + 1] ?? (hasLater ? time : Infinity);
-    const earns = standingOf(punch) === 'earning';
-    return punch.kind === 'in' && earns && previous < time && time < next;
+    return (
+      punch.kind === 'in' && pairs(punch) && previous < time && time < next
+    );
   });
   return [
     ...(hasEarlier ? [] : [-Infinity]),

@@ -3,22 +3,45 @@ import type { Punch } from './model';
 import { isUnapproved, standingOf } from './standing';
 import { nextState, type ShiftState } from './state-machine';
 
+/**
+ * Gives, for each index in rising order, the next punch that is neither
+ * withdrawn nor an unapproved proposal. It passes over each of those once.
+ */
+export function lookAhead(
+  ordered: readonly Punch[],
+): (index: number) => Punch | undefined {
+  const isUnsettled = (at: number) => {
+    const other = ordered[at];
+    return !!other && (other.withdrawn || isUnapproved(other));
+  };
+  let next = 0;
+  return index => {
+    next = Math.max(next, index + 1);
+    while (isUnsettled(next)) {
+      next++;
+    }
+    const punch = ordered[index] as Punch;
+    const isReplaced = (other: Punch | undefined) =>
+      !!other && punch.kind === 'in' && standsInFor(punch, other);
+    let at = next;
+    while (isUnsettled(at) || isReplaced(ordered[at])) {
+      at++;
+    }
+    return ordered[at];
+  };
+}
+
 /** Whether a punch pairs. Only a correction can keep one out. */
 export function takesPart(
   punch: Punch,
   state: ShiftState,
   openIn: Punch | undefined,
-  later: () => readonly Punch[],
+  findFollowing: () => Punch | undefined,
 ): boolean {
   if (standingOf(punch) === 'earning') {
     return true;
   }
-  const following = later().find(
-    other =>
-      !other.withdrawn &&
-      !isUnapproved(other) &&
-      !(punch.kind === 'in' && standsInFor(punch, other)),
-  );
+  const following = findFollowing();
   if (
     punch.withdrawn ||
     standsInFor(punch.kind === 'in' ? openIn : following, punch)

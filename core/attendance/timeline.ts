@@ -59,6 +59,21 @@ export function holds({ from, until }: Stretch, at: number): boolean {
   return from <= at && at < until;
 }
 
+/** What is left of a stretch once others, given in time order, are cut out. */
+export function without(whole: Stretch, cuts: readonly Stretch[]): Stretch[] {
+  const left: Stretch[] = [];
+  let { from } = whole;
+  for (const cut of cuts) {
+    if (from < cut.until && cut.from < whole.until) {
+      left.push({ from, until: cut.from });
+      from = cut.until;
+    }
+  }
+  return [...left, { from, until: whole.until }].filter(
+    part => part.from < part.until,
+  );
+}
+
 function changesOf(pair: Pair): StateChange[] {
   const change = (punch: Punch, soFar: Pair): StateChange => ({
     since: punch.deviceTime,
