@@ -6,15 +6,19 @@ import { byMonth, date, id, instant, place, text } from './fields';
 export const MAX_PUNCHES_PER_CALL = 200;
 export const MAX_POINTS_PER_CALL = 1000;
 
+/** A piece that cannot be read is left out, since it must never cost the punch. */
+const ifReadable = <T>(piece: z.ZodType<T>) =>
+  piece.optional().catch(undefined);
+
 /** What the phone knew about its own position and clock at the punch. */
 const evidence = z.object({
-  mocked: z.boolean().optional(),
-  fixTime: instant.optional(),
+  mocked: ifReadable(z.boolean()),
+  fixTime: ifReadable(instant),
   /** The last server time seen, and the monotonic time since, if known. */
-  serverTime: instant.optional(),
-  elapsedMs: z.number().min(0).max(1e12).optional(),
+  serverTime: ifReadable(instant),
+  elapsedMs: ifReadable(z.number().min(0).max(1e12)),
   /** If not true, `elapsedMs` left out sleep and is only a lower bound. */
-  elapsedCountsSleep: z.boolean().optional(),
+  elapsedCountsSleep: ifReadable(z.boolean()),
 });
 export type Evidence = z.infer<typeof evidence>;
 

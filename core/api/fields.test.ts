@@ -36,4 +36,11 @@ describe('input as people type it', () => {
       expect(instant.safeParse(`${value}T08:00:00Z`).success).toBe(false);
     },
   );
+
+  it.each(['1970-01-01T00:00:00+23:59', '2199-12-31T23:00:00-12:00'])(
+    'refuses %s, whose date in some zone is out of range',
+    value => {
+      expect(complaint(instant, value)).toBe('out_of_range');
+    },
+  );
 });

@@ -21,9 +21,11 @@ export const month = z
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'Expected YYYY-MM')
   .refine(inEra, 'out_of_range');
 export const time = z.iso.time({ precision: -1 });
-export const instant = z.iso
-  .datetime({ offset: true })
-  .refine(inEra, 'out_of_range');
+export const instant = z.iso.datetime({ offset: true }).refine(value => {
+  // A day inside the era, so that its date in any zone is in the era too.
+  const ms = Date.parse(value);
+  return ms >= Date.UTC(1970, 0, 2) && ms < Date.UTC(2199, 11, 31);
+}, 'out_of_range');
 export const email = z.string().max(320).overwrite(tidyEmail).check(z.email());
 
 export const place = {

@@ -101,6 +101,21 @@ describeContract('punches', world => {
     expect(await send()).toEqual([]);
   });
 
+  it('keeps a punch whose evidence is partly unreadable, and heeds the rest', async () => {
+    const { punch, days } = await hireWorker(world);
+    const evidence = {
+      mocked: true,
+      fixTime: '1970-01-01T00:00:00Z',
+      elapsedMs: -1,
+    };
+    expect(await punch('in', '08:00', { evidence })).toMatchObject({
+      status: 'done',
+    });
+    expect(await days()).toMatchObject([
+      { punches: [{ flags: ['mocked_position'] }] },
+    ]);
+  });
+
   it('tells nothing of a colleague’s punch, and lends none of their face checks', async () => {
     const [owner, other] = [await hireWorker(world), await hireWorker(world)];
     const item = await owner.checked('in', '08:00', north(500));
