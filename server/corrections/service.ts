@@ -6,7 +6,7 @@ import {
   proposedPunches,
   withProposalStatus,
 } from '@lerem/core/attendance/correction';
-import type { Punch } from '@lerem/core/attendance/model';
+import type { Day, Punch } from '@lerem/core/attendance/model';
 import { changedDays } from '@lerem/core/attendance/revision';
 import { isInFuture } from '@lerem/core/attendance/trust';
 import { toIso } from '@lerem/core/time/units';
@@ -22,13 +22,13 @@ export interface RequestedCorrection {
   correction: Correction;
 }
 
-/** Refuses a correction, or gives the date of the first day that it alters. */
-export async function checkCorrection(
+/** Refuses a correction, or gives the days as it would leave them. */
+export async function previewCorrection(
   stores: Stores,
   employee: Employee,
   correction: Correction,
   now: number,
-): Promise<string | null> {
+): Promise<{ days: Day[]; firstDate: string | null }> {
   if (correction.add.some(({ time }) => isInFuture(time, now))) {
     throw new ApiError(
       'correction_in_future',
@@ -56,7 +56,8 @@ export async function checkCorrection(
   const punches = punchesOf(await neighboursOf(stores, id, changed));
   const corrected = applyCorrection(punches, correction, trial, timezone);
   const { after } = changedDays(punches, corrected);
-  return after.find(day => day.corrected)?.date ?? setAside[0]?.date ?? null;
+  const first = after.find(day => day.corrected) ?? setAside[0];
+  return { days: after, firstDate: first?.date ?? null };
 }
 
 /** Stores the punches that a new request proposes. */

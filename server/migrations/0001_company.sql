@@ -63,6 +63,7 @@ create table leave_balances (
   year integer not null,
   entitled_days numeric(5, 2) not null,
   used_days numeric(5, 2) not null default 0,
+  carried_days numeric(5, 2) not null default 0,
   primary key (employee_id, leave_type_id, year)
 );
 

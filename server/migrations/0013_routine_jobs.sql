@@ -12,6 +12,14 @@ begin
   return format('Gave the site to %s.', private.counted(added, 'more employee'));
 end $$;
 
+-- Null when everyone who has reports can act for them.
+create function private.manager_warning() returns text
+language sql stable as $$
+  select 'Set is_manager for ' || string_agg(email, ', ' order by email) || ', or their reports'' requests go to HR.'
+  from public.employees manager
+  where active and not is_manager and exists (select from public.employees where manager_id = manager.id and active)
+$$;
+
 create function add_employee(
   name text, email text, timezone text, site text, manager_email text default null, is_manager boolean default false
 ) returns text
@@ -23,7 +31,8 @@ begin
   values (name, email, timezone, is_manager, case when private.tidy(manager_email) <> '' then private.employee_by_email(manager_email) end)
   returning * into added;
   perform give_site(added.email, site);
-  return format('Added %s, who can now sign in as %s.', added.name, added.email);
+  return concat_ws(' ', format('Added %s, who can now sign in as %s.', added.name, added.email),
+    (select private.manager_warning() from employees manager where id = added.manager_id and not manager.is_manager));
 end $$;
 
 -- False when the very same shift is there already.
@@ -58,34 +67,73 @@ begin
   select count(*) filter (where private.add_shift(employee, site_id, first + step, starts, ends)) into added
   from private.read_employees(emails) employee, generate_series(0, last - first) step
   where extract(dow from first + step) = any (days);
-  return format('Added %s.', private.counted(added, 'shift'));
+  return format('Added %s.', private.counted(added, 'shift'))
+    || case when ends <= starts then format(' They end the next day, at %s.', left(ends::text, 5)) else '' end;
 end $$;
 
 create function declare_holiday(day text, english text, arabic text default null, sorani text default null) returns text
-language sql security definer set search_path = public, pg_temp as $$
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  holiday date := private.read_date(day);
+  charged text := (
+    select string_agg(e.email, ', ' order by e.email) from leave_requests r join employees e on e.id = r.employee_id
+    where r.status in ('pending', 'approved') and r.end_date >= holiday and holiday = any (r.charged_dates));
+begin
   insert into holidays (date, name)
-  values (private.read_date(day), jsonb_build_object('en', english, 'ar', arabic, 'ckb', sorani))
-  on conflict (date) do update set name = excluded.name
-  returning to_char(date, 'FMDay FMDD FMMonth YYYY') || ' is a holiday.';
-$$;
+  values (holiday, jsonb_build_object('en', english, 'ar', arabic, 'ckb', sorani))
+  on conflict (date) do update set name = excluded.name;
+  return concat(to_char(holiday, 'FMDay FMDD FMMonth YYYY'), ' is a holiday.',
+    ' Leave that was asked for already still charges that day, for ' || charged || '.');
+end $$;
 
 create function open_leave_year(year integer, leave_type text, days numeric, carry_over_up_to numeric default 0) returns text
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   type_id uuid := private.leave_type_by_name(leave_type);
   opened bigint;
+  carried bigint;
 begin
   if (days >= 0 and carry_over_up_to >= 0) is not true then
     raise exception 'Give the days and the most to carry over as numbers that are not negative.';
   end if;
   insert into leave_balances (employee_id, leave_type_id, year, entitled_days)
-  select e.id, type_id, open_leave_year.year, days + least(carry_over_up_to, greatest(0, b.remaining_days - b.pending_days))
-  from employees e
-  left join balances b on (b.employee_id, b.leave_type_id, b.year) = (e.id, type_id, open_leave_year.year - 1)
-  where e.active
+  select id, type_id, open_leave_year.year, days from employees where active
   on conflict do nothing;
   get diagnostics opened = row_count;
-  return format('Opened %s for %s. Balances that were open already are unchanged.', private.counted(opened, 'balance'), year);
+
+  -- The days leave the old year, or they could be taken in both.
+  with carry as (
+    select this.employee_id, least(carry_over_up_to - this.carried_days, last.remaining_days - last.pending_days) as amount
+    from leave_balances this
+    join balances last on (last.employee_id, last.leave_type_id, last.year) = (this.employee_id, type_id, this.year - 1)
+    join employees e on e.id = this.employee_id and e.active
+    where (this.leave_type_id, this.year) = (type_id, open_leave_year.year)
+  ), taken as (
+    update leave_balances b set entitled_days = entitled_days - amount
+    from carry where amount > 0 and (b.employee_id, b.leave_type_id, b.year) = (carry.employee_id, type_id, open_leave_year.year - 1)
+  )
+  update leave_balances b set entitled_days = entitled_days + amount, carried_days = carried_days + amount
+  from carry where amount > 0 and (b.employee_id, b.leave_type_id, b.year) = (carry.employee_id, type_id, open_leave_year.year);
+  get diagnostics carried = row_count;
+
+  return format('Opened %s for %s.', private.counted(opened, 'balance'), year)
+    || case when carried > 0 then format(' Moved unused days out of %s for %s.', year - 1, private.counted(carried, 'employee')) else '' end;
+end $$;
+
+create function withdraw_payslip(email text, period_month text) returns text
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  owner uuid := private.employee_by_email(email);
+  owner_name text := (select name from employees where id = owner);
+  month text := private.read_month(period_month);
+  slip uuid;
+begin
+  delete from payslips p where (p.employee_id, p.period_month) = (owner, month) returning id into slip;
+  if not found then
+    raise exception '% has no payslip for %.', owner_name, month;
+  end if;
+  delete from private.notifications where employee_id = owner and ref_id = slip;
+  return format('Withdrew %s''s payslip for %s. They may have opened it already.', owner_name, month);
 end $$;
 
 create function deactivate_employee(email text) returns text

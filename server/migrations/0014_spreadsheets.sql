@@ -116,7 +116,7 @@ begin
   end loop;
 
   delete from employee_file;
-  raise notice 'Loaded %.', private.counted(cardinality(sheet), 'employee');
+  raise notice '%', concat_ws(' ', 'Loaded ' || private.counted(cardinality(sheet), 'employee') || '.', private.manager_warning());
   return null;
 exception when raise_exception or data_exception then
   perform private.refuse_row(entry.number, sqlerrm);
@@ -148,24 +148,38 @@ create function private.load_balances() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 declare
   entry private.sheet_row;
-  used numeric;
+  given leave_balances;
+  stored leave_balances;
   loaded integer := 0;
 begin
   for entry in select * from private.read_sheet(array(select line from lines), '{email,leavetype,year,entitled}', '{used}') loop
-    used := null;
+    given.employee_id := private.employee_by_email(entry.cells ->> 'email');
+    given.leave_type_id := private.leave_type_by_name(entry.cells ->> 'leavetype');
+    given.year := private.read_number(entry.cells ->> 'year');
+    given.used_days := null;
     if entry.cells ? 'used' then
-      used := private.read_number(entry.cells ->> 'used');
+      given.used_days := private.read_number(entry.cells ->> 'used');
     end if;
-    insert into leave_balances as balance (employee_id, leave_type_id, year, entitled_days, used_days)
+    select * into stored from leave_balances
+    where (employee_id, leave_type_id, year) = (given.employee_id, given.leave_type_id, given.year) for update;
+
+    -- An old file, loaded again, must not hand back leave approved since.
+    if given.used_days < stored.used_days and exists (
+      select from leave_requests
+      where (employee_id, leave_type_id, status) = (given.employee_id, given.leave_type_id, 'approved')
+        and given.year between extract(year from start_date) and extract(year from end_date)
+    ) then
+      raise exception 'It would lower the used days from % to %, although leave was approved in the app. Leave that cell empty, or update leave_balances itself.',
+        trim_scale(stored.used_days), trim_scale(given.used_days);
+    end if;
+
+    insert into leave_balances (employee_id, leave_type_id, year, entitled_days, used_days)
     values (
-      private.employee_by_email(entry.cells ->> 'email'),
-      private.leave_type_by_name(entry.cells ->> 'leavetype'),
-      private.read_number(entry.cells ->> 'year'),
-      private.read_number(entry.cells ->> 'entitled'),
-      coalesce(used, 0)
+      given.employee_id, given.leave_type_id, given.year,
+      private.read_number(entry.cells ->> 'entitled'), coalesce(given.used_days, stored.used_days, 0)
     )
     on conflict (employee_id, leave_type_id, year) do update
-      set entitled_days = excluded.entitled_days, used_days = coalesce(used, balance.used_days);
+      set entitled_days = excluded.entitled_days, used_days = excluded.used_days;
     loaded := loaded + 1;
   end loop;
   delete from balance_file;

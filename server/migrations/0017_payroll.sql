@@ -81,7 +81,8 @@ begin
       private.counted(count(*) filter (where month <> closing), 'adjustment'),
       private.counted(coalesce(sum(held_minutes) filter (where month = closing), 0), 'minute'))
     from paid_timesheets where paid_with = closing
-  );
+  ) || case when closing = to_char(current_date, 'YYYY-MM')
+    then ' The month has not ended, so the rest of it will come as an adjustment.' else '' end;
 end $$;
 
 -- A spreadsheet runs a cell that starts with one of these signs. In some

@@ -39,7 +39,8 @@ comment on routine add_employee is 'Adds an employee at a site.';
 comment on routine give_site is 'Lets employees clock in at one more site. Separate addresses with commas.';
 comment on routine assign_shifts is 'Gives employees a shift on some weekdays (Sun-Thu) between two dates (YYYY-MM-DD).';
 comment on routine declare_holiday is 'Makes a date (YYYY-MM-DD) a holiday for everyone, or renames it.';
-comment on routine open_leave_year is 'Gives every active employee a balance for a year, plus unused days of the year before up to a limit.';
+comment on routine open_leave_year is 'Gives every active employee a balance for a year, and moves unused days into it from the year before, up to a limit.';
+comment on routine withdraw_payslip is 'Takes back an employee''s payslip for a month (YYYY-MM), such as one given to the wrong person.';
 comment on routine deactivate_employee is 'Signs a leaver out everywhere and removes their future shifts. Their history stays.';
 comment on routine reset_face is 'Forgets an employee''s enrolled face, so that they enrol again.';
 comment on routine erase_face_and_location is 'Erases an employee''s face, punch photos and positions for good. Their hours stay.';
@@ -94,6 +95,7 @@ declare
     "year": "The calendar year.",
     "entitled_days": "Days for the year, carry-over included.",
     "used_days": "Days taken. Approving leave adds to it.",
+    "carried_days": "How many of the entitled days open_leave_year moved here from the year before.",
     "pending_days": "Days in requests that wait.",
     "remaining_days": "Entitled less used.",
     "line": "One line of the file. The table is emptied after each load.",

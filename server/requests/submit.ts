@@ -4,7 +4,7 @@ import {
   type RequestForm,
 } from '@lerem/core/api/requests';
 import { answerResend } from '../approvals/submission';
-import { checkCorrection, proposeCorrection } from '../corrections/service';
+import { previewCorrection, proposeCorrection } from '../corrections/service';
 import type { Stores } from '../database/database';
 import type { Employee } from '../employees/store';
 import { ApiError } from '../http/api-error';
@@ -26,11 +26,16 @@ export async function submitRequest(
   if (!correction) {
     return openRequest(stores, employee, form, now);
   }
-  const firstDay = await checkCorrection(stores, employee, correction, now);
+  const { firstDate } = await previewCorrection(
+    stores,
+    employee,
+    correction,
+    now,
+  );
   const request = await openRequest(
     stores,
     employee,
-    dated(form, firstDay),
+    dated(form, firstDate),
     now,
   );
   await proposeCorrection(stores, employee, { requestId, correction }, now);
@@ -38,9 +43,9 @@ export async function submitRequest(
 }
 
 /** A correction sent with no date is filed under the first day that it alters. */
-function dated(form: RequestForm, firstDay: string | null): RequestForm {
+function dated(form: RequestForm, firstDate: string | null): RequestForm {
   return form.correction
-    ? { ...form, forDate: form.forDate ?? firstDay }
+    ? { ...form, forDate: form.forDate ?? firstDate }
     : form;
 }
 

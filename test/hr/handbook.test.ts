@@ -86,6 +86,10 @@ it('runs a company with every statement in HR’s handbook', async () => {
     undefined,
   ]);
 
+  await follow('Take back a payslip');
+  expect((await shilan.call(listPayslips)).payslips).toEqual([]);
+  expect(await newsFor(shilan)).toHaveLength(2);
+
   await shilan.call(enrollFace, { photo: await portrait(1) });
   await hr.punch(
     { ...shilan, id: profile.id },

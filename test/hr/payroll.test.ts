@@ -206,6 +206,79 @@ it('carries over unused days up to the limit, less those that are pending', asyn
   ]);
 });
 
+it('lets no carried day be taken twice, however often the year is opened', async () => {
+  const lana = await hire();
+  await schedule(lana, '08:00', '16:00', '10-01', '10-16');
+  for (const limit of [0, 3, 5, 5]) {
+    await hr.sql(`select open_leave_year(2027, 'Annual', 20, $1)`, limit);
+  }
+  expect(
+    await hr.sql(
+      'select remaining_days::float as days from balances where email = $1 order by year',
+      lana.email,
+    ),
+  ).toEqual([{ days: 15 }, { days: 25 }]);
+  await expect(askLeave(lana, '2026-10-01', '2026-10-16')).rejects.toThrow(
+    'insufficient_balance',
+  );
+});
+
+it('gives no approved leave back when an old file is loaded, or a holiday declared', async () => {
+  const omar = await hire();
+  await schedule(omar, '08:00', '16:00', '11-01', '11-02');
+  await approve(await askLeave(omar, '2026-11-01', '2026-11-02'));
+  await expect(
+    hr.sql(
+      `insert into balance_file values ('email,leave type,year,entitled,used'), ($1)`,
+      `${omar.email},Annual,2026,21,0`,
+    ),
+  ).rejects.toThrow('Row 2: It would lower the used days from 2 to 0');
+  expect(
+    await hr.sql(`select declare_holiday('2026-11-02', 'Holiday') as said`),
+  ).toEqual([
+    {
+      said: expect.stringContaining(
+        `still charges that day, for ${omar.email}.`,
+      ),
+    },
+  ]);
+});
+
+it('says what a corrected day comes to, and adds no time twice', async () => {
+  const dara = await hire();
+  const late = await work(dara, '04-01 08:20', '04-01 16:00:30');
+  const outcomeOf = async call => (await hr.sql(`call ${call}`))[0].outcome;
+  const correct = remove =>
+    outcomeOf(
+      `correct_day('${dara.email}', '2026-04-01', 'Gate log', 'in 08:00, out 16:00', '{${remove}}')`,
+    );
+
+  expect(await correct('')).toMatch(
+    /460 minutes for 2026-04-01. A clock-in there has no clock-out.$/,
+  );
+  expect(await correct(late)).toMatch(/480 minutes for 2026-04-01.$/);
+  expect(await correct(late)).toMatch(/^Nothing changed/);
+  await expect(outcomeOf(`accept_punch('${late}')`)).rejects.toThrow(
+    'A correction removed that punch.',
+  );
+  expect(await daily(dara, 'worked_minutes, unfinished')).toEqual([
+    [480, false],
+  ]);
+  expect(await reasons(dara)).toEqual([]);
+});
+
+it('warns of a manager who cannot act, and of a shift that ends the next day', async () => {
+  const plain = await hire();
+  const [added] = await hr.sql(
+    `select add_employee('New', 'new@acme.example', 'UTC', 'Office', $1) as said`,
+    plain.email,
+  );
+  expect(added.said).toContain(`Set is_manager for ${plain.email}`);
+  expect(await schedule(plain, '08:00', '4:00', '04-05', '04-06')).toEqual([
+    { assign_shifts: 'Added 2 shifts. They end the next day, at 04:00.' },
+  ]);
+});
+
 it('runs a command that waited for a server once, when two start', async () => {
   const shilan = await hire();
   const { id } = await sendRequest(shilan);
