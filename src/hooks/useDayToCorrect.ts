@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { Calendar } from '@lerem/core/api/calendar';
 import { emptyDay } from '@lerem/core/attendance/days';
 import type { Day, Punch } from '@lerem/core/attendance/model';
@@ -30,9 +31,11 @@ export function useDayToCorrect({
   const { clock } = useDevice();
   const { timezone } = useProfile();
   const { failed } = useSync();
+  // Fixed, so that a month's turn does not reload the form under its writer.
+  const [openedOn] = useState(useTodayDate());
   const firstMonth = monthOf(addDays(date, -1));
   const first = useMonth(firstMonth);
-  const last = useMonth(monthOf(addDays(date, date < useTodayDate() ? 1 : 0)));
+  const last = useMonth(monthOf(addDays(date, date < openedOn ? 1 : 0)));
   if (!first.data || !last.data) {
     return { ...(first.data ? last : first), data: undefined };
   }

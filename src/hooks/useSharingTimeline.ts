@@ -28,7 +28,7 @@ export function useSharingTimeline(
   return useRemoteOfBoth(
     shared &&
       days && {
-        expired: shared.expired,
+        expired: shared.expired && shared.spans.length === 0,
         stretches: sharingTimeline(shared.spans, segments, now),
       },
     sharing,

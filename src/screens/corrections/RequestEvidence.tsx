@@ -51,6 +51,13 @@ export function RequestEvidence({ request }: { request: GeneralRequest }) {
   const enrolled = reference ? [{ uri: reference, caption }] : [];
   return (
     <>
+      {disputed.length + enrolled.length > 0 && (
+        <SectionTitle>{t('punch.faceCheck')}</SectionTitle>
+      )}
+      {disputed.map(face => (
+        <Faces key={face.id} faces={[face, ...enrolled]} />
+      ))}
+      {disputed.length === 0 && reference ? <Faces faces={enrolled} /> : null}
       {request.correction && (
         <>
           <SectionTitle>{t('evidence.changes')}</SectionTitle>
@@ -62,13 +69,6 @@ export function RequestEvidence({ request }: { request: GeneralRequest }) {
           />
         </>
       )}
-      {disputed.length + enrolled.length > 0 && (
-        <SectionTitle>{t('punch.faceCheck')}</SectionTitle>
-      )}
-      {disputed.map(face => (
-        <Faces key={face.id} faces={[face, ...enrolled]} />
-      ))}
-      {disputed.length === 0 && reference ? <Faces faces={enrolled} /> : null}
     </>
   );
 }

@@ -34,6 +34,14 @@ export function MonthList({
   const record = remote.data;
   const days = [...(record?.eventful ?? [])].reverse();
   const isStale = remote.offline || remote.failure !== null;
+  const noPunches = (
+    <Message
+      icon={CalendarOff}
+      title={t('history.empty')}
+      body={t('history.emptyHelp')}
+    />
+  );
+  const onlyTimeOff = days.every(({ note }) => !note);
   return (
     <List
       remote={remote}
@@ -43,19 +51,15 @@ export function MonthList({
           {isStale && days.length > DAYS_IN_VIEW && (
             <LastUpdated remote={remote} />
           )}
-          {record && days.length > 0 && <MonthSummary record={record} />}
+          {record &&
+            days.length > 0 &&
+            (onlyTimeOff ? noPunches : <MonthSummary record={record} />)}
         </>
       }
       items={days}
       keyOf={({ day }) => day.date}
       renderItem={day => <DayCard record={day} member={member} />}
-      empty={
-        <Message
-          icon={CalendarOff}
-          title={t('history.empty')}
-          body={t('history.emptyHelp')}
-        />
-      }
+      empty={noPunches}
       footer={footer}
     />
   );

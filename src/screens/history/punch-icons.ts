@@ -1,7 +1,7 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Coffee from 'lucide-react-native/icons/coffee';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Play from 'lucide-react-native/icons/play';
 import type { PunchKind } from '@lerem/core/attendance/model';
 import type { Glyph } from '../../components/icons/Icon';
 
@@ -9,5 +9,5 @@ export const PUNCH_ICONS: Record<PunchKind, Glyph> = {
   in: LogIn,
   out: LogOut,
   break_start: Coffee,
-  break_end: Play,
+  break_end: Briefcase,
 };

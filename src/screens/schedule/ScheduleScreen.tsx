@@ -87,5 +87,5 @@ export function ScheduleScreen() {
 }
 
 const styles = StyleSheet.create({
-  action: { maxWidth: '45%', paddingHorizontal: 11 },
+  action: { maxWidth: '55%', paddingHorizontal: 11 },
 });

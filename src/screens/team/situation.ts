@@ -21,7 +21,7 @@ export function wordSituation(
   format: Format,
   now: number,
 ): string {
-  const { situation, point, siteName, timezone } = member;
+  const { situation, lateMinutes, point, siteName, timezone } = member;
   const site = format.isolate(siteName ?? '');
   const at = (instant: string | null) => {
     const isToday =
@@ -50,7 +50,11 @@ export function wordSituation(
         : i18n.t('team.neverSeen', at(member.since));
     case 'late':
       return i18n.t('team.situation.late', {
-        duration: format.shortDuration(member.lateMinutes),
+        // Beside distances, "24 m" would read as metres.
+        duration:
+          lateMinutes < 60
+            ? i18n.t('team.minutes', { number: String(lateMinutes) })
+            : format.shortDuration(lateMinutes),
       });
     case 'on_site':
       return siteName
