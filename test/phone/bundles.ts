@@ -80,6 +80,7 @@ function checkBundle(folder: string, platform: string) {
     '--minify=false',
     `--bundle-output=${bundle}`,
     `--sourcemap-output=${bundle}.map`,
+    `--assets-dest=${join(folder, platform)}`,
     ...process.argv.slice(2),
   );
   run(

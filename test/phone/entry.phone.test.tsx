@@ -30,13 +30,11 @@ function ask(question: 'code' | 'team') {
 
 // The app never stops on a phone, so its timers would keep Jest waiting.
 const { setTimeout: startTimer } = global;
-const timers = [];
-global.setTimeout = (...args) => timers[timers.push(startTimer(...args)) - 1];
+global.setTimeout = (...args) => startTimer(...args).unref();
 
 afterAll(async () => {
   server.disconnect();
   await once(server, 'exit');
-  timers.forEach(clearTimeout);
 });
 
 const tap = async (name: string) =>
@@ -73,7 +71,7 @@ test("works a shift through the phone's own entry", async () => {
   await tap('Send code');
   fireEvent.changeText(
     await screen.findByLabelText('6-digit code'),
-    await ask('code'),
+    await act(() => ask('code')),
   );
   expect(NativeModules.RNBootSplash.hide).toHaveBeenCalled();
 
