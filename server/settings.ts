@@ -30,6 +30,7 @@ const appSettings = z
     ),
     CALLS_AT_ONCE: count.default(256),
     CALLS_PER_EMPLOYEE: count.default(1200),
+    RECORDS_PER_EMPLOYEE: count.default(2000),
     SIGN_IN_CALLS_PER_IP: count.default(6000),
     ANDROID_PACKAGE: z.string().default('app.lerem'),
     ANDROID_CERT_SHA256: list(
@@ -53,6 +54,7 @@ const appSettings = z
     trustedProxies: env.TRUSTED_PROXIES,
     callsAtOnce: env.CALLS_AT_ONCE,
     callsPerEmployee: env.CALLS_PER_EMPLOYEE,
+    recordsPerEmployee: env.RECORDS_PER_EMPLOYEE,
     signInCallsPerIp: env.SIGN_IN_CALLS_PER_IP,
     androidPackage: env.ANDROID_PACKAGE,
     androidCertificates: env.ANDROID_CERT_SHA256,

@@ -9,6 +9,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Stores } from '../database/database';
 import type { Deps } from '../deps';
 import { route } from '../http/route';
+import { createCounter } from '../limits/counter';
 import type { Employee } from './store';
 
 async function profileOf(stores: Stores, employee: Employee): Promise<Profile> {
@@ -26,7 +27,16 @@ async function profileOf(stores: Stores, employee: Employee): Promise<Profile> {
   };
 }
 
-export function employeeRoutes(app: FastifyInstance, { db, now }: Deps): void {
+export function employeeRoutes(
+  app: FastifyInstance,
+  { db, now, settings }: Deps,
+): void {
+  const countToken = createCounter(
+    settings.recordsPerEmployee,
+    'device tokens',
+    'day',
+  );
+
   route(app, getProfile, ({ employee }) => profileOf(db, employee));
 
   route(app, setLanguage, async ({ employee, body: { language } }) => {
@@ -35,6 +45,7 @@ export function employeeRoutes(app: FastifyInstance, { db, now }: Deps): void {
   });
 
   route(app, putDeviceToken, async ({ employee, body }) => {
+    countToken(employee.id, now());
     await db.employees.saveDeviceToken({
       ...body,
       employeeId: employee.id,

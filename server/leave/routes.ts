@@ -14,6 +14,7 @@ import { namingDecider } from '../approvals/authority';
 import type { Deps } from '../deps';
 import { PAGE_LIMIT, pageOf } from '../http/page';
 import { route } from '../http/route';
+import { createCounter } from '../limits/counter';
 import {
   cancelLeaveRequest,
   decideLeaveRequest,
@@ -23,7 +24,16 @@ import { leaveDetail } from './detail';
 import { balancesOf, quoteFor } from './quote';
 import { submitLeave } from './submit';
 
-export function leaveRoutes(app: FastifyInstance, { db, now }: Deps): void {
+export function leaveRoutes(
+  app: FastifyInstance,
+  { db, now, settings }: Deps,
+): void {
+  const countRequest = createCounter(
+    settings.recordsPerEmployee,
+    'leave requests',
+    'day',
+  );
+
   route(app, getBalances, async ({ employee }) => {
     const year = yearOf(dateInZone(now(), employee.timezone));
     return { balances: await balancesOf(db, employee.id, year) };
@@ -44,11 +54,12 @@ export function leaveRoutes(app: FastifyInstance, { db, now }: Deps): void {
     quoteFor(db, employee, body),
   );
 
-  route(app, createLeave, ({ employee, body }) =>
-    db.forEmployee(employee.id, stores =>
+  route(app, createLeave, ({ employee, body }) => {
+    countRequest(employee.id, now());
+    return db.forEmployee(employee.id, stores =>
       submitLeave(stores, employee, body, now()),
-    ),
-  );
+    );
+  });
 
   route(app, decideLeave, async ({ employee, params, body }) => {
     const { employeeId } = await leaveVisibleTo(db, employee, params.id);

@@ -10,6 +10,7 @@ import { namingDecider, shownTo } from '../approvals/authority';
 import type { Deps } from '../deps';
 import { PAGE_LIMIT, pageOf } from '../http/page';
 import { route } from '../http/route';
+import { createCounter } from '../limits/counter';
 import {
   cancelGeneralRequest,
   decideGeneralRequest,
@@ -17,7 +18,16 @@ import {
 } from './decide';
 import { submitRequest } from './submit';
 
-export function requestRoutes(app: FastifyInstance, { db, now }: Deps): void {
+export function requestRoutes(
+  app: FastifyInstance,
+  { db, now, settings }: Deps,
+): void {
+  const countRequest = createCounter(
+    settings.recordsPerEmployee,
+    'requests and proposed punches',
+    'day',
+  );
+
   route(app, listRequests, async ({ employee, query }) => {
     const { rows, nextCursor } = pageOf(
       await db.requests.listOf(employee.id, query.cursor, PAGE_LIMIT),
@@ -29,11 +39,12 @@ export function requestRoutes(app: FastifyInstance, { db, now }: Deps): void {
     shownTo(db, employee, await db.requests.byId(params.id)),
   );
 
-  route(app, createRequest, ({ employee, body }) =>
-    db.forEmployee(employee.id, stores =>
+  route(app, createRequest, ({ employee, body }) => {
+    countRequest(employee.id, now(), 1 + (body.correction?.add.length ?? 0));
+    return db.forEmployee(employee.id, stores =>
       submitRequest(stores, employee, body, now()),
-    ),
-  );
+    );
+  });
 
   route(app, decideRequest, async ({ employee, params, body }) => {
     const { employeeId } = await requestVisibleTo(db, employee, params.id);

@@ -142,6 +142,7 @@ describeContract('bad input', world => {
       server = await startLiveServer(world, {
         NODE_OPTIONS: '--max-old-space-size=192',
         CALLS_PER_EMPLOYEE: '1000000',
+        RECORDS_PER_EMPLOYEE: '1000000',
       });
     }
     const tokens = server

@@ -46,6 +46,7 @@ export async function startWorld(
     settings: readAppSettings({
       PUBLIC_URL: 'https://lerem.example',
       CALLS_PER_EMPLOYEE: '1000000',
+      RECORDS_PER_EMPLOYEE: '1000000',
       ...settings,
     }),
   };
