@@ -78,3 +78,13 @@ test('shares text as a UTF-8 file, keeps only the latest, and accepts a cancel',
     'file:///cache/shared/february.csv',
   );
 });
+
+test('removing every document, as signing out does, takes the shared file too', async () => {
+  await documents.share({
+    name: 'march.csv',
+    mimeType: 'text/csv',
+    text: 'Date',
+  });
+  await Promise.all((await documents.list()).map(documents.remove));
+  expect(disk.files.size).toBe(0);
+});

@@ -8,6 +8,8 @@ import { clock } from './clock';
 import { privateFolder, removeIfPresent } from './files';
 
 const folder = privateFolder('documents');
+/** Android shares only from the cache. */
+const shared = privateFolder('shared', RNFS.CachesDirectoryPath);
 const NO_VIEWER = 'No app associated with this mime type';
 
 export const documents: Documents = {
@@ -40,8 +42,8 @@ export const documents: Documents = {
     }
   },
 
-  list: folder.list,
-  remove: folder.remove,
+  list: async () => [...(await folder.list()), ...(await shared.list())],
+  remove: name => folder.remove(name).then(() => shared.remove(name)),
 
   async open(name, title) {
     try {
@@ -56,14 +58,12 @@ export const documents: Documents = {
   },
 
   async share({ name, mimeType, text }) {
-    // Android shares only from the cache. The other app may read the file
-    // after the sheet has closed, so it stays until the next one.
-    const shared = `${RNFS.CachesDirectoryPath}/shared`;
-    await removeIfPresent(shared);
-    await RNFS.mkdir(shared);
-    await RNFS.writeFile(`${shared}/${name}`, text);
+    // The other app may read the file after the sheet has closed, so it stays
+    // until the next one, or until the documents are removed.
+    await Promise.all((await shared.list()).map(shared.remove));
+    await RNFS.writeFile(shared.pathOf(name), text);
     await Share.open({
-      url: `file://${shared}/${name}`,
+      url: `file://${shared.pathOf(name)}`,
       type: mimeType,
       failOnCancel: false,
     });

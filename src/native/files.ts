@@ -1,9 +1,12 @@
 import RNFS from 'react-native-fs';
 
 /** A folder of the app's own, which the system encrypts and never backs up. */
-export function privateFolder(folderName: string) {
+export function privateFolder(
+  folderName: string,
+  parent = RNFS.DocumentDirectoryPath,
+) {
   // iOS moves the app's folder on an update, so full paths are never stored.
-  const folder = `${RNFS.DocumentDirectoryPath}/${folderName}`;
+  const folder = `${parent}/${folderName}`;
   const pathOf = (name: string) => `${folder}/${name}`;
   const prepare = () =>
     RNFS.mkdir(folder, { NSURLIsExcludedFromBackupKey: true });

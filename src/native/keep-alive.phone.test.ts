@@ -31,6 +31,19 @@ if (android) {
     expect(service.state).toBe('stopped');
   });
 
+  test('starting twice leaves no task behind after a stop', async () => {
+    const { notifyTaskFinished } = NativeModules.HeadlessJsTaskSupport;
+    const keepAlive = createKeepAlive();
+    keepAlive.start(NOTICE);
+    await jest.runAllTimersAsync();
+    notifyTaskFinished.mockClear();
+
+    keepAlive.start(NOTICE);
+    keepAlive.stop();
+    await jest.runAllTimersAsync();
+    expect(notifyTaskFinished).toHaveBeenCalledTimes(2);
+  });
+
   test('a silent refusal rejects, and the next start can work', async () => {
     const keepAlive = createKeepAlive();
     service.refused = true;

@@ -21,7 +21,9 @@ export function createKeepAlive(): KeepAlive {
 }
 
 /** A refused start is silent: only the task's running shows that it worked. */
-const startService: KeepAlive['start'] = ({ title, body }) => {
+const startService: KeepAlive['start'] = async ({ title, body }) => {
+  // The library can end only its latest task, so end any earlier one now.
+  await BackgroundService.stop();
   const running = new Promise<void>((resolve, reject) => {
     const task = () => {
       resolve();

@@ -34,6 +34,8 @@ export const service = freshState(() => ({
   refused: false,
 }));
 
+NativeModules.HeadlessJsTaskSupport = { notifyTaskFinished: jest.fn() };
+
 NativeModules.RNBackgroundActions = {
   ...emitter,
   // The call resolves at once; the service comes up, or not, a moment later.
