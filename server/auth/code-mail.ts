@@ -14,14 +14,14 @@ const WORDING: Record<Language, Wording> = {
     direction: 'ltr',
     subject: 'Your Lerem sign-in code',
     lead: 'Enter this code in Lerem to sign in:',
-    expiry: minutes => `It works once, for ${minutes} minutes.`,
+    expiry: minutes => `It works once, and expires in ${minutes} minutes.`,
     warning:
       'Do not share it with anyone. If you did not ask for it, ignore this message.',
   },
   ar: {
     direction: 'rtl',
-    subject: 'رمز الدخول إلى حسابك في Lerem',
-    lead: 'أدخل هذا الرمز في Lerem للدخول إلى حسابك:',
+    subject: 'رمز الدخول إلى حسابك في ليرم',
+    lead: 'أدخل هذا الرمز في ليرم للدخول إلى حسابك:',
     expiry: minutes => `الرمز صالح لمرة واحدة ولمدة ${minutes} دقائق.`,
     warning: 'لا تشاركه مع أحد. إذا لم تطلبه، فتجاهل هذه الرسالة.',
   },
@@ -29,7 +29,7 @@ const WORDING: Record<Language, Wording> = {
     direction: 'rtl',
     subject: 'کۆدی چوونەژوورەوەت بۆ لێرەم',
     lead: 'بۆ چوونەژوورەوە ئەم کۆدە لە لێرەم بنووسە:',
-    expiry: minutes => `تەنها یەک جار و بۆ ماوەی ${minutes} خولەک کار دەکات.`,
+    expiry: minutes => `تەنیا یەک جار و بۆ ماوەی ${minutes} خولەک کار دەکات.`,
     warning: 'بە کەسی مەدە. ئەگەر تۆ داوات نەکردووە، ئەم نامەیە پشتگوێ بخە.',
   },
 };

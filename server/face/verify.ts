@@ -9,7 +9,7 @@ import type { FaceStore, Reference, Verdict } from './store';
 async function enrolledFace(deps: FaceDeps, employeeId: string) {
   const reference = await deps.db.faces.reference(employeeId);
   if (!reference) {
-    throw new ApiError('not_enrolled', 'Enrol your face first.');
+    throw new ApiError('not_enrolled', 'Enroll your face first.');
   }
   const embedding = await currentEmbedding(deps, reference);
   if (!embedding) {

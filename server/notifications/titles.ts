@@ -17,7 +17,7 @@ const TITLES = {
     cancelled: {
       en: 'HR cancelled your leave',
       ar: 'ألغت الموارد البشرية إجازتك',
-      ckb: 'سەرچاوە مرۆییەکان مۆڵەتەکەتی هەڵوەشاندەوە',
+      ckb: 'سەرچاوە مرۆییەکان مۆڵەتەکەتیان هەڵوەشاندەوە',
     },
   },
   request_decided: {
@@ -38,7 +38,7 @@ const TITLES = {
     ckb: 'پسوولەی مووچەکەت ئامادەیە',
   },
   new_request_to_approve: {
-    en: 'A request waits for your decision',
+    en: 'A request is waiting for your decision',
     ar: 'طلب بانتظار قرارك',
     ckb: 'داواکارییەک چاوەڕوانی بڕیاری تۆیە',
   },

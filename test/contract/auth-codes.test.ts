@@ -128,7 +128,7 @@ describeContract('signing in with a code', world => {
 
   it.each([
     ['en', 'ltr', 'Your Lerem sign-in code'],
-    ['ar', 'rtl', 'رمز الدخول إلى حسابك في Lerem'],
+    ['ar', 'rtl', 'رمز الدخول إلى حسابك في ليرم'],
     ['ckb', 'rtl', 'کۆدی چوونەژوورەوەت بۆ لێرەم'],
   ] as const)(
     'writes to an employee in %s, %s',
