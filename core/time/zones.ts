@@ -1,7 +1,11 @@
 // The only importer of moment-timezone, which carries its own zone data:
 // Hermes cannot be trusted with zones through Intl.
-import moment from 'moment-timezone';
+import moment from 'moment-timezone/moment-timezone.js';
 import { DAY, MINUTE, toMs, type Instant } from './units';
+import zoneData from './zone-data.json';
+
+// This century alone: the other years would be a tenth of the phone's bundle.
+moment.tz.load(zoneData);
 
 /** YYYY-MM-DD. */
 export function dateInZone(instant: Instant, timezone: string): string {
