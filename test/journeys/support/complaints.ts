@@ -4,8 +4,6 @@ const NOT_OURS = [
   // Chromium logs every refusal by the API.
   /^Failed to load resource: the server responded with a status of 4\d\d/,
   /^\[Reanimated\] Reduced motion setting is enabled/,
-  // From the ripple library; a browser has no native driver.
-  /^Animated: `useNativeDriver` is not supported/,
 ];
 
 /** A list that fills with the page's errors and warnings. */
