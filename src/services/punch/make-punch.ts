@@ -9,8 +9,19 @@ import type { PunchRefusal } from '../../types/punch';
 import type { Account } from '../account';
 import { CALL_TIMEOUT_MS } from '../api/transport';
 import { discardPhoto, punchPhotoName, takePhoto } from '../face/photos';
-import { isRefusal, toFailure } from '../failure';
+import { failedWith, FailureError, isRefusal, toFailure } from '../failure';
 import { afterLastPunch, clockRefusal, stateRefusal } from './checks';
+
+interface Tap {
+  kind: PunchKind;
+  fix: Fix;
+  camera: CameraHandle;
+  /**
+   * Resolves if the employee stops watching. The punch is then saved at once,
+   * as pending: nobody would see a refusal, and the system may end the app.
+   */
+  left: Promise<void>;
+}
 
 type Made = { punch: Punch } | { refusal: PunchRefusal };
 
@@ -18,10 +29,8 @@ type Made = { punch: Punch } | { refusal: PunchRefusal };
  * Makes the punch at the moment of the call. It resolves with a punch only
  * once that and its photo are on disk; a refusal leaves nothing behind.
  */
-export async function makePunch(
-  account: Account,
-  { kind, fix, camera }: { kind: PunchKind; fix: Fix; camera: CameraHandle },
-): Promise<Made> {
+export async function makePunch(account: Account, tap: Tap): Promise<Made> {
+  const { kind, fix } = tap;
   const { lat, lng, accuracyM, mocked } = fix;
   const sent: CheckedPunch = {
     id: uuid(),
@@ -37,7 +46,9 @@ export async function makePunch(
       ...account.serverClock.evidence(),
     },
   };
-  const made = await checkAndSave(account, sent, camera).catch(error => {
+  const beginsWork = kind === 'in' || kind === 'break_end';
+  const release = beginsWork ? account.tracker.prepare() : null;
+  const made = await checkAndSave(account, sent, tap).catch(error => {
     account.report(error);
     return { refusal: refusalFor(error) };
   });
@@ -46,13 +57,14 @@ export async function makePunch(
   } else {
     account.tracker.allow();
   }
+  release?.();
   return made;
 }
 
 async function checkAndSave(
   account: Account,
   sent: CheckedPunch,
-  camera: CameraHandle,
+  { camera, left }: Tap,
 ): Promise<Made> {
   const { client, serverClock, sync } = account;
   const { clock } = account.device;
@@ -63,11 +75,14 @@ async function checkAndSave(
 
   let unreached: unknown = null;
   try {
-    const { score, code } = await client.call(
-      verifyFace,
-      { photoForm: { punchId: sent.id }, photo },
-      giveUpAt - clock.monotonic().ms,
-    );
+    const { score, code } = await Promise.race([
+      client.call(
+        verifyFace,
+        { photoForm: { punchId: sent.id }, photo },
+        giveUpAt - clock.monotonic().ms,
+      ),
+      left.then(() => Promise.reject(new FailureError('cancelled'))),
+    ]);
     if (!isFaceMatch(score)) {
       return { refusal: { reason: code ?? 'face_mismatch' } };
     }
@@ -86,7 +101,7 @@ async function checkAndSave(
     return { refusal };
   }
   const punch = save(account, { ...sent, createdOffline: unreached !== null });
-  if (unreached) {
+  if (unreached && !failedWith(unreached, 'cancelled')) {
     sync.retryLater(unreached);
   } else {
     void sync.flushNow();

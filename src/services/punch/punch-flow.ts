@@ -4,7 +4,7 @@ import type { CameraHandle, Fix, Unsubscribe } from '../../types/device';
 import type { PunchRefusal, PunchState } from '../../types/punch';
 import type { Account } from '../account';
 import { obtain } from '../permissions';
-import { setIfDifferent, watched } from '../watched';
+import { setIfDifferent, stopAll, watched } from '../watched';
 import { clockRefusal, stateRefusal } from './checks';
 import { findPlace } from './find-place';
 import { makePunch } from './make-punch';
@@ -20,13 +20,13 @@ export function createPunchFlow(account: Account, kind: PunchKind) {
   const cameraAllowed = watched(false);
   let fix: Fix | null = null;
   let sitesChecked = Promise.resolve();
-  let stopSearch: Unsubscribe | undefined;
+  let stopStep: Unsubscribe | undefined;
   /** Raised by `stop`, so that the late steps of an earlier try do nothing. */
   let attempt = 0;
 
   function stop(): void {
     attempt += 1;
-    stopSearch?.();
+    stopStep?.();
   }
 
   function refuse(refusal: PunchRefusal) {
@@ -35,9 +35,17 @@ export function createPunchFlow(account: Account, kind: PunchKind) {
   }
 
   function search() {
-    stopSearch?.();
+    stopStep?.();
     state.set(LOCATING);
-    stopSearch = findPlace(
+    // A punch screen left open in a pocket must not keep the GPS running.
+    stopStep = stopAll([
+      account.foreground.subscribe(search),
+      ...(account.foreground.get() ? [watchPlace()] : []),
+    ]);
+  }
+
+  function watchPlace(): Unsubscribe {
+    return findPlace(
       account,
       { kind, sitesChecked },
       {
@@ -121,7 +129,10 @@ export function createPunchFlow(account: Account, kind: PunchKind) {
       const { place } = current;
       stop();
       state.set({ step: 'checking', place });
-      const made = await makePunch(account, { kind, fix, camera });
+      const left = new Promise<void>(resolve => {
+        stopStep = stopAll([account.foreground.subscribe(stop), resolve]);
+      });
+      const made = await makePunch(account, { kind, fix, camera, left });
       state.set(
         'punch' in made
           ? { step: 'done', place, ...made }

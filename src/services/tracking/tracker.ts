@@ -35,6 +35,8 @@ export function startTracker(
   /** The `in` of the segment that may be shared. */
   let consent = savedConsent.read();
   let stopRecorder: Unsubscribe | null = null;
+  let keptAlive = false;
+  let punching = false;
   let reviews = 0;
   let stopped = false;
 
@@ -60,8 +62,13 @@ export function startTracker(
       stopRecorder = startRecorder(employee, { onSample, onFault });
     }
     // Started on every return to the app, in case a battery saver ended it.
+    keepAlive();
+  }
+
+  function keepAlive() {
+    keptAlive = true;
     turn(async () => {
-      if (stopRecorder && foreground.get()) {
+      if (keptAlive && foreground.get()) {
         await device.keepAlive.start({
           title: i18n.t('notices.sharing.title'),
           body: i18n.t('notices.sharing.body'),
@@ -73,11 +80,20 @@ export function startTracker(
   function halt(why: SharingStatus) {
     reviews += 1;
     status.set(why);
-    if (stopRecorder) {
-      stopRecorder();
-      stopRecorder = null;
+    stopRecorder?.();
+    stopRecorder = null;
+    if (keptAlive && (!punching || stopped)) {
+      keptAlive = false;
       turn(() => device.keepAlive.stop()).catch(report);
     }
+  }
+
+  /** Does nothing if the state has changed again by the time they are known. */
+  function checkPermissions(then: (missing: SharingStatus | null) => unknown) {
+    const thisReview = ++reviews;
+    missingPermission(device.permissions)
+      .then(missing => thisReview === reviews && !stopped && then(missing))
+      .catch(report);
   }
 
   /** Stopping never waits, so that no fix slips in after a break or clock-out. */
@@ -92,13 +108,7 @@ export function startTracker(
     } else if (consent !== shift.in.id) {
       halt('offered');
     } else {
-      const thisReview = ++reviews;
-      missingPermission(device.permissions)
-        .then(
-          missing =>
-            thisReview === reviews && (missing ? halt(missing) : share()),
-        )
-        .catch(report);
+      checkPermissions(missing => (missing ? halt(missing) : share()));
     }
   }
 
@@ -110,6 +120,19 @@ export function startTracker(
   return {
     status,
     review,
+
+    /**
+     * Starts the service, and no sharing yet, at the tap that may begin work.
+     * Android allows that only in view, and the verdict may come in a pocket.
+     */
+    prepare(): Unsubscribe {
+      punching = true;
+      checkPermissions(missing => missing ?? keepAlive());
+      return () => {
+        punching = false;
+        review();
+      };
+    },
 
     /** The employee's own act on this phone: a punch, or accepting the offer. */
     allow(): void {
