@@ -36,6 +36,10 @@ export function followAccount(
     keeper.revision.subscribe(feed),
     account.ledger.date.subscribe(feed),
     refetchAfterVerdicts(store, account),
+    // A phone in a pocket has no other sign that the shift was ended elsewhere.
+    account.outbox.points.discarded.subscribe(() =>
+      store.dispatch(api.util.invalidateTags(['Today'])),
+    ),
     account.latestNews.subscribe(() => {
       const kind = account.latestNews.get()?.kind;
       store.dispatch(

@@ -124,8 +124,11 @@ function storePunches(
 function sendPoints({ client }: SignedIn, queue: PointQueue) {
   return sendApart<LocationPoint>(queue.oldest(MAX_POINTS_PER_CALL), {
     async send(points) {
-      await client.call(syncLocations, { body: { points } });
+      const { discarded } = await client.call(syncLocations, {
+        body: { points },
+      });
       queue.remove(points);
+      queue.discarded.set(queue.discarded.get() + discarded);
     },
     refused: async point => queue.remove([point]),
   });

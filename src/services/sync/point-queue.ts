@@ -28,6 +28,8 @@ export function openPointQueue(storage: KeyValueStore, employeeId: string) {
 
   return {
     count,
+    /** How many the server has not kept, which its punches put off shift. */
+    discarded: watched(0),
     oldest: (limit: number) =>
       entries.slice(0, limit).map(({ point }) => point),
 

@@ -149,4 +149,17 @@ describeOn('memory', 'live location', world => {
     await phone.sendFix();
     expect([phone.sharing(), points()]).toEqual(['on', [0, 180]]);
   });
+
+  it('stops in a pocket once the shift was ended on another phone', async () => {
+    const { person, phone, handset, points } = await onShift();
+    handset.foreground.set(false);
+    const other = await openPhone(world);
+    await other.signIn(person);
+    await other.punch('out');
+    await phone.wait(5 * MINUTE);
+    expect(points()).toEqual([0, 60]);
+    expect([phone.sharing(), handset.watchers.size, handset.keptAlive]).toEqual(
+      ['off', 0, false],
+    );
+  });
 });
