@@ -47,10 +47,16 @@ export async function startServices(
     account.set(employee && startAccount(employee));
   }
 
+  function followNetwork(connected: boolean) {
+    // From a dead Wi-Fi to mobile data, a phone reports no gap in between.
+    online.set(false);
+    online.set(connected);
+  }
+
   const stop = stopAll([
     session.close,
     session.employee.subscribe(followSession),
-    network.onChange(online.set),
+    network.onChange(followNetwork),
     lifecycle.onChange(foreground.set),
   ]);
   online.set(network.isConnected());

@@ -12,6 +12,7 @@ import type { Device } from '../../types/device';
 import type { FailureCode } from '../../types/failure';
 import { FailureError, isErrorCode } from '../failure';
 import { withDeadline } from '../timing';
+import { readAnswer } from './read-answer';
 import type { ServerClock } from './server-clock';
 
 export const CALL_TIMEOUT_MS = 15 * SECOND;
@@ -84,7 +85,8 @@ export function createTransport(device: Device, serverClock: ServerClock) {
     if (response.status >= 300) {
       throw new FailureError(codeOf(response));
     }
-    const answer = endpoint.response?.safeParse(response.data);
+    const answer =
+      endpoint.response && readAnswer(endpoint.response, response.data);
     if (!answer?.success) {
       throw new FailureError('unavailable');
     }

@@ -111,6 +111,40 @@ describeOn('memory', 'the outbox', world => {
     },
   );
 
+  it('lets a change from a dead Wi-Fi to mobile data override the backoff', async () => {
+    let onChange: (connected: boolean) => void;
+    const { phone, network } = await employeeWithPhone(world, {
+      alter: device => ({
+        ...device,
+        network: {
+          ...device.network,
+          onChange: listener => device.network.onChange((onChange = listener)),
+        },
+      }),
+    });
+    network.route = isDead;
+    await phone.punch('in');
+    network.route = works;
+    onChange(true);
+    await phone.settle();
+    expect(phone.sync().pendingCount).toBe(0);
+  });
+
+  it('is not blocked by a reason that only a newer server knows', async () => {
+    const { phone, network } = await workedOffline();
+    network.route = only(PUNCHES, async call => {
+      const reply = await call.deliver();
+      const { results } = await reply.json();
+      Object.assign(results[0], { status: 'failed', code: 'site_closed' });
+      return Response.json({ results }, reply);
+    });
+    await phone.setConnected(true);
+    expect(phone.sync()).toMatchObject({
+      pendingCount: 0,
+      failed: [{ punch: { kind: 'in' } }],
+    });
+  });
+
   it('ends the backoff when a new punch shows that the server is back', async () => {
     const { person, phone, network } = await workedOffline();
     network.route = isDead;
