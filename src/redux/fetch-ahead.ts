@@ -109,8 +109,9 @@ function subscribe({ dispatch }: Store, date: string) {
     ),
     ...hold(RECENT_MS, [dispatch(balances.initiate(undefined, BY_AGE_ONLY))]),
     ...hold(SETTLED_MS, [
-      // Today's answer keeps the latest days of history fresh.
-      ...monthsIn({ from: range.from, to: date }).map(month =>
+      // Today's answer keeps the latest days of history fresh. The coming
+      // month is still empty, but it may begin while the phone has no signal.
+      ...monthsIn(range).map(month =>
         dispatch(history.initiate(month, BY_AGE_ONLY)),
       ),
       dispatch(payslips.initiate(undefined, BY_AGE_ONLY)),

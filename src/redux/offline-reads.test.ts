@@ -12,13 +12,14 @@ import { api, calls } from './api';
 import { attendanceApi } from './endpoints/attendance';
 import { notificationsApi } from './endpoints/notifications';
 import { MAX_KEPT_ANSWERS } from './kept-answers';
+import { selectMonthDays } from './month-days';
 
 const { history, today } = attendanceApi.endpoints;
 
 const FETCHED_AHEAD = [
   'balances',
   ...['01', '02', '03', '04'].map(month => `calendar 2027-${month}`),
-  ...['01', '02', '03'].map(month => `history 2027-${month}`),
+  ...['01', '02', '03', '04'].map(month => `history 2027-${month}`),
   'leaveList',
   'payslips',
   'requestList',
@@ -79,6 +80,19 @@ describeOn('memory', 'offline reads', world => {
       ],
     });
     expect(readable(phone.app)).toContain('history 2027-04');
+  });
+
+  it('show the punches of a month that began with no signal', async () => {
+    const { phone } = await employeeWithPhone(world);
+    await phone.setConnected(false);
+    await phone.sleep(25 * DAY);
+    await phone.punch('in');
+    await phone.sleep(2 * HOUR);
+    await phone.punch('out');
+    const local = phone.account().ledger.localPunches.get();
+    expect(
+      selectMonthDays(phone.app.store.getState(), '2027-04', local),
+    ).toMatchObject([{ date: '2027-04-01', totalMinutes: 120 }]);
   });
 
   it('recover by themselves when the server is back', async () => {
