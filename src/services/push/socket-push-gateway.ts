@@ -38,6 +38,10 @@ export function createSocketPushGateway(link: PushLink): PushGateway {
     socket = own;
 
     own.onopen = () => {
+      // Android ignores a close that comes while the socket is still connecting.
+      if (socket !== own) {
+        return own.close();
+      }
       const heardUntil = link.heardUntil.read();
       const since = heardUntil && toIso(toMs(heardUntil) - OVERLAP_MS);
       own.send(JSON.stringify({ accessToken, since }));
