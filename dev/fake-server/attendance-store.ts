@@ -7,6 +7,7 @@ import type {
   Review,
   StoredPunch,
 } from '@lerem/server/attendance/store';
+import type { MemoryLocationStore } from './location-store';
 import type { Memory } from './memory';
 import { rowsByEmployee } from './rows-by-employee';
 
@@ -18,6 +19,7 @@ export function memoryAttendanceStore(memory: Memory): AttendanceStore {
   const days = rowsByEmployee<Day>(day => day.date);
   const states = rowsByEmployee<StateChange>(state => state.since);
   const reviews = new Map<string, Review>();
+  const versions = new Map<string, number>();
   const withdrawals = new Map<string, string>();
 
   async function joined(stored: StoredPunch): Promise<StoredPunch> {
@@ -63,16 +65,25 @@ export function memoryAttendanceStore(memory: Memory): AttendanceStore {
     },
 
     contextOf: async (employeeId, period, margin, punchIds) => ({
-      known: await store.punches(punchIds),
+      version: versions.get(employeeId) ?? 0,
+      known: (await store.punches(punchIds)).map(stored => ({
+        ...stored.punch,
+        employeeId: stored.employeeId,
+      })),
       around: await store.punchesAround(employeeId, period, margin),
       sites: await memory.stores.employees.sitesOf(employeeId),
       faces: await memory.stores.faces.verdicts(employeeId, punchIds),
     }),
 
-    async save(employeeId, added, revision) {
-      if (added.some(({ punch }) => punchesById.has(punch.id))) {
+    async save(employeeId, added, revision, version) {
+      const latest = versions.get(employeeId) ?? 0;
+      if (
+        (version ?? latest) !== latest ||
+        added.some(({ punch }) => punchesById.has(punch.id))
+      ) {
         return false;
       }
+      versions.set(employeeId, latest + 1);
       added.forEach(stored => punchesById.set(stored.punch.id, stored));
       punches.put(employeeId, added);
       days.remove(employeeId, day => revision.gone.dates.includes(day.date));
@@ -81,6 +92,10 @@ export function memoryAttendanceStore(memory: Memory): AttendanceStore {
         revision.gone.stateTimes.includes(since),
       );
       states.put(employeeId, revision.states);
+      const points = memory.stores.locations as MemoryLocationStore;
+      revision.madePrivate.forEach(each =>
+        points.deleteWithin(employeeId, each),
+      );
       return true;
     },
 

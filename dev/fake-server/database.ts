@@ -50,15 +50,24 @@ export function memoryDatabase(now: () => number): {
   const lastTurns = new Map<string, Promise<unknown>>();
   const hr = memoryConsole(memory, now);
 
+  const forEmployee: Database['forEmployee'] = (employeeId, work) => {
+    const before = Promise.allSettled([lastTurns.get(employeeId)]);
+    const turn = before.then(() => work(stores));
+    lastTurns.set(employeeId, turn);
+    return turn;
+  };
+
   return {
     db: {
       ...stores,
-      forEmployee(employeeId, work) {
-        const before = Promise.allSettled([lastTurns.get(employeeId)]);
-        const turn = before.then(() => work(stores));
-        lastTurns.set(employeeId, turn);
-        return turn;
+      attendance: {
+        ...stores.attendance,
+        save: (...change) =>
+          forEmployee(change[0], ({ attendance }) =>
+            attendance.save(...change),
+          ),
       },
+      forEmployee,
       listen(names, { onMessage, onListening }) {
         [names].flat().forEach(name => channels.on(name, onMessage));
         onListening();

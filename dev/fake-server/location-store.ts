@@ -1,5 +1,5 @@
 import type { LocationPoint } from '@lerem/core/api/attendance';
-import { holds } from '@lerem/core/attendance/timeline';
+import { holds, type Stretch } from '@lerem/core/attendance/timeline';
 import { toMs } from '@lerem/core/time/units';
 import type { LocationStore } from '@lerem/server/locations/store';
 import type { Memory } from './memory';
@@ -8,6 +8,8 @@ import { rowsByEmployee } from './rows-by-employee';
 export interface MemoryLocationStore extends LocationStore {
   /** For the team store's join. */
   latest(employeeId: string): LocationPoint | undefined;
+  /** For the attendance store's save. */
+  deleteWithin(employeeId: string, stretch: Stretch): void;
 }
 
 export function memoryLocationStore(memory: Memory): MemoryLocationStore {
@@ -38,7 +40,7 @@ export function memoryLocationStore(memory: Memory): MemoryLocationStore {
               ?.name ?? null,
         })),
 
-    async deleteWithin(employeeId, stretch) {
+    deleteWithin(employeeId, stretch) {
       points.remove(employeeId, point =>
         holds(stretch, toMs(point.recordedAt)),
       );

@@ -1,6 +1,7 @@
 import type { StateChange } from '@lerem/core/attendance/timeline';
 import { CompiledQuery, sql as raw } from 'kysely';
-import type { Sql } from '../database/sql';
+import { jsonRows } from '../database/json';
+import { statement, type Sql } from '../database/sql';
 import { savePunches } from './postgres-save';
 import { fromRow, punchRows, type PunchRow } from './punch-rows';
 import type { AttendanceStore, Context } from './store';
@@ -20,22 +21,23 @@ const AROUND = punchRows(`(
   union all (${OWN} > ${TO} order by device_time limit (select $4::integer))
 ) p`);
 
-const CONTEXT = `
-  select ${AROUND} as around,
-    ${punchRows(`punches p where id = ${IDS}`)} as known, (
-      select coalesce(json_agg(site), '[]') from (
+const readContext = statement<{
+  context: Omit<Context, 'around'> & { around: PunchRow[] };
+}>(`
+  select row_to_json(context) as context from (
+    select ${AROUND} as around,
+      ${jsonRows(`
+        select id, employee_id as "employeeId", face_status as "faceStatus",
+          place_fault as "placeFault"
+        from punches where id = ${IDS}`)} as known,
+      ${jsonRows(`
         select id, name, lat, lng, radius_m as "radiusM"
-        from employee_sites join sites on id = site_id where employee_id = $1
-      ) site
-    ) as sites, (
-      select coalesce(json_agg(face), '[]') from (
+        from employee_sites join sites on id = site_id where employee_id = $1`)} as sites,
+      ${jsonRows(`
         select punch_id as "punchId", score, reused from private.face_checks
-        where employee_id = $1 and punch_id = ${IDS}
-      ) face
-    ) as faces`;
-
-type ContextRow = Pick<Context, 'sites' | 'faces'> &
-  Record<'known' | 'around', PunchRow[]>;
+        where employee_id = $1 and punch_id = ${IDS}`)} as faces,
+      coalesce((select version from private.punch_versions where employee_id = $1), 0) as version
+  ) context`);
 
 export function postgresAttendanceStore(sql: Sql): AttendanceStore {
   async function readPunches(json: string, parameters: unknown[]) {
@@ -56,20 +58,12 @@ export function postgresAttendanceStore(sql: Sql): AttendanceStore {
       readPunches(AROUND, [employeeId, from, to, margin]),
 
     async contextOf(employeeId, { from, to }, margin, punchIds) {
-      const { rows } = await sql.executeQuery<ContextRow>(
-        CompiledQuery.raw(CONTEXT, [employeeId, from, to, margin, punchIds]),
-      );
-      const { known, around, sites, faces } = rows[0] as ContextRow;
-      return {
-        known: known.map(fromRow),
-        around: around.map(fromRow),
-        sites,
-        faces,
-      };
+      const parameters = [employeeId, from, to, margin, punchIds];
+      const { context } = (await readContext(sql, parameters))[0]!;
+      return { ...context, around: context.around.map(fromRow) };
     },
 
-    save: (employeeId, punches, revision) =>
-      savePunches(sql, employeeId, punches, revision),
+    save: (...change) => savePunches(sql, ...change),
 
     async setReview(punchId, { outcome, by, note, at }) {
       const review = { outcome, reviewed_by: by, note, reviewed_at: at };

@@ -2,6 +2,7 @@ import type { RequestStatus } from '@lerem/core/api/decisions';
 import { proposalStatus } from '@lerem/core/attendance/correction';
 import type { Punch } from '@lerem/core/attendance/model';
 import { toIso } from '@lerem/core/time/units';
+import { jsonRows } from '../database/json';
 import type { NewPunch, StoredPunch } from './store';
 
 export interface PunchRow extends Omit<Punch, 'syncStatus' | 'proposal'> {
@@ -17,7 +18,7 @@ export interface PunchRow extends Omit<Punch, 'syncStatus' | 'proposal'> {
 
 /** SQL for a JSON array of `PunchRow`s, oldest first, from the punches `p`. */
 export function punchRows(from: string): string {
-  return `(select array_to_json(array(select punch from (
+  return jsonRows(`
     select p.id, p.employee_id as "employeeId", p.kind,
       p.device_time as "deviceTime", p.timezone, p.date,
       p.lat, p.lng, p.accuracy_m as "accuracyM", p.site_id as "siteId",
@@ -27,8 +28,7 @@ export function punchRows(from: string): string {
       (select status from general_requests where id = p.request_id) as "requestStatus",
       (select outcome from punch_reviews where punch_id = p.id) as review,
       (select true from withdrawn_punches where punch_id = p.id) is true as withdrawn
-    from ${from} order by p.device_time
-  ) punch)))`;
+    from ${from} order by p.device_time`);
 }
 
 export function fromRow(row: PunchRow): StoredPunch {

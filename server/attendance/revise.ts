@@ -54,19 +54,25 @@ export interface Change {
   added?: NewPunch[];
 }
 
+export function revisionOf({
+  before,
+  after = before,
+  added = [],
+}: Change): Revision {
+  return revise(before, [...after, ...punchesOf(added)]);
+}
+
 /** Stores a change, the days that follow from it, and forgets private points. */
 export async function applyChange(
   stores: Stores,
   employeeId: string,
-  { before, after = before, added = [] }: Change,
+  change: Change,
 ): Promise<Revision> {
-  const revision = revise(before, [...after, ...punchesOf(added)]);
+  const revision = revisionOf(change);
+  const { added = [] } = change;
   if (!(await stores.attendance.save(employeeId, added, revision))) {
     // Another employee took an id this instant. A resend gets its verdict.
     throw new ApiError('unavailable', 'Send these punches again.');
-  }
-  for (const stretch of revision.madePrivate) {
-    await stores.locations.deleteWithin(employeeId, stretch);
   }
   return revision;
 }

@@ -3,17 +3,18 @@ import { monthRange } from '@lerem/core/time/dates';
 import type { FastifyInstance } from 'fastify';
 import type { Deps } from '../deps';
 import { rawJson, route } from '../http/route';
-import { syncPunches } from './sync';
+import { createCounter } from '../limits/counter';
+import { receivePunches } from './sync';
 import { todayAnswer } from './today';
 
 export function attendanceRoutes(app: FastifyInstance, deps: Deps): void {
-  const { db } = deps;
+  const { db, settings } = deps;
+  const count = createCounter(settings.recordsPerEmployee, 'punches', 'day');
 
-  route(app, api.syncPunches, async ({ employee, body }) => ({
-    results: await db.forEmployee(employee.id, stores =>
-      syncPunches(stores, employee, body.punches, deps.now()),
-    ),
-  }));
+  route(app, api.syncPunches, async ({ employee, body: { punches } }) => {
+    count(employee.id, deps.now(), punches.length);
+    return { results: await receivePunches(db, employee, punches, deps.now()) };
+  });
 
   route(app, api.getToday, async ({ employee }) =>
     rawJson(await todayAnswer(db, employee, deps.now())),

@@ -26,10 +26,14 @@ export interface NewPunch extends StoredPunch {
 /** All that it takes to judge punches as they arrive. */
 export interface Context {
   /** The stored punches with their ids, whoever they belong to. */
-  known: StoredPunch[];
+  known: (Pick<Punch, 'id' | 'faceStatus' | 'placeFault'> & {
+    employeeId: string;
+  })[];
   around: StoredPunch[];
   sites: Site[];
   faces: Pick<Verdict, 'punchId' | 'score' | 'reused'>[];
+  /** Goes up with each `save` for the employee. */
+  version: number;
 }
 
 export interface Review {
@@ -57,11 +61,16 @@ export interface AttendanceStore {
     margin: number,
     punchIds: string[],
   ): Promise<Context>;
-  /** False if a punch's id is taken, and the transaction must not commit. */
+  /**
+   * Writes all or nothing under the employee's lock, and deletes the points
+   * made private. False if `version` is out of date or a punch's id is taken,
+   * and a transaction that this is part of must not commit.
+   */
   save(
     employeeId: string,
     punches: NewPunch[],
     revision: Revision,
+    version?: number,
   ): Promise<boolean>;
 
   setReview(punchId: string, review: Review): Promise<void>;

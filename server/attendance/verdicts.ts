@@ -30,7 +30,11 @@ export function judgePunches(sent: SentPunch[], facts: Facts): NewPunch[] {
     });
 }
 
-export function resultOf({ id, faceStatus, placeFault }: Punch): PunchResult {
+export function resultOf({
+  id,
+  faceStatus,
+  placeFault,
+}: Pick<Punch, 'id' | 'faceStatus' | 'placeFault'>): PunchResult {
   return placeFault
     ? { id, status: 'failed', faceStatus, code: placeFault }
     : { id, status: 'done', faceStatus };

@@ -1,18 +1,19 @@
-import { CompiledQuery, sql as raw } from 'kysely';
-import type { Sql } from '../database/sql';
+import { sql as raw } from 'kysely';
+import { statement, type Sql } from '../database/sql';
 import type { AuthStore, Bearer } from './store';
 
-// Every call runs this, so it skips the query builder.
-const BEARER = `
-  select s.id as "sessionId", s.subject, s.signed_in_at as "signedInAt",
-    t.issued_at as "issuedAt",
-    (select row_to_json(e) from (
-      select id, name, email, timezone, language, manager_id as "managerId",
-        is_manager as "isManager", active
-      from employees where auth_subject = s.subject and active
-    ) e) as employee
-  from private.tokens t join private.sessions s on s.id = t.session_id
-  where t.access_hash = $1`;
+const readBearer = statement<{ bearer: Bearer }>(`
+  select row_to_json(bearer) as bearer from (
+    select s.id as "sessionId", s.subject, t.issued_at as "issuedAt", (
+      select e from (
+        select id, name, email, timezone, language, manager_id as "managerId",
+          is_manager as "isManager", active
+        from employees where auth_subject = s.subject and active
+      ) e
+    ) as employee
+    from private.tokens t join private.sessions s on s.id = t.session_id
+    where t.access_hash = $1
+  ) bearer`);
 
 export function postgresAuthStore(sql: Sql): AuthStore {
   return {
@@ -84,10 +85,8 @@ export function postgresAuthStore(sql: Sql): AuthStore {
     },
 
     async bearer(accessHash) {
-      const { rows } = await sql.executeQuery<Bearer>(
-        CompiledQuery.raw(BEARER, [accessHash]),
-      );
-      return rows[0] ?? null;
+      const [row] = await readBearer(sql, [accessHash]);
+      return row?.bearer ?? null;
     },
 
     async refreshedAt(sessionId) {

@@ -14,7 +14,6 @@ export interface TokenPair {
 export interface Bearer {
   sessionId: string;
   subject: string;
-  signedInAt: string;
   issuedAt: string;
   /** The active employee whose `authSubject` is `subject`. */
   employee: Employee | null;

@@ -1,7 +1,7 @@
 import type { Calendar } from '@lerem/core/api/calendar';
 import type { DateRange } from '@lerem/core/time/dates';
 import { sql as raw } from 'kysely';
-import { isoText } from '../database/iso-text';
+import { isoText } from '../database/json';
 import type { Sql } from '../database/sql';
 import type { CalendarStore } from './store';
 

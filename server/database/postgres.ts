@@ -47,9 +47,8 @@ export function withEmployeeLock<T>(
   employeeId: string,
   work: (transaction: Sql) => Promise<T>,
 ): Promise<T> {
-  const key = pg.escapeLiteral(employeeId);
   const begin = CompiledQuery.raw(
-    `begin; select pg_advisory_xact_lock(hashtextextended(${key}, 0))`,
+    `begin; select private.lock_employee(${pg.escapeLiteral(employeeId)})`,
   );
   return sql.connection().execute(async connection => {
     try {

@@ -1,22 +1,14 @@
 import type { LocationPoint } from '@lerem/core/api/attendance';
 import type { SharedPoint } from '@lerem/core/attendance/sharing';
-import { toIso } from '@lerem/core/time/units';
-import { CompiledQuery, sql as raw } from 'kysely';
+import { sql as raw } from 'kysely';
 import type { Sql } from '../database/sql';
 import type { LocationStore } from './store';
 
 /** Few enough that each deletion is a short transaction. */
 const EMPLOYEES_AT_ONCE = 25;
+/** More than a whole day of driving records, and few enough to hold in memory. */
+const MAX_POINTS_READ = 50_000;
 const NO_ID = '00000000-0000-0000-0000-000000000000';
-
-/** PostgreSQL reads `Infinity` and `-Infinity` as instants. */
-const bound = (ms: number) => (Number.isFinite(ms) ? toIso(ms) : String(ms));
-
-/** The subqueries hide the bounds from the planner, which then keeps one plan. */
-const DELETE_WITHIN = `
-  delete from private.location_points where employee_id = $1
-    and recorded_at >= (select $2::timestamptz)
-    and recorded_at < (select $3::timestamptz)`;
 
 export function postgresLocationStore(sql: Sql): LocationStore {
   return {
@@ -45,19 +37,9 @@ export function postgresLocationStore(sql: Sql): LocationStore {
           (select name from employees where id = shared_with) as "managerName"
         from private.location_points
         where employee_id = ${employeeId} and recorded_at between ${from} and ${to}
-        order by recorded_at
+        order by recorded_at limit ${raw.lit(MAX_POINTS_READ)}
       `.execute(sql);
       return rows;
-    },
-
-    async deleteWithin(employeeId, { from, until }) {
-      await sql.executeQuery(
-        CompiledQuery.raw(DELETE_WITHIN, [
-          employeeId,
-          bound(from),
-          bound(until),
-        ]),
-      );
     },
 
     async deleteBefore(instant, cursor) {

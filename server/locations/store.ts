@@ -1,6 +1,5 @@
 import type { LocationPoint } from '@lerem/core/api/attendance';
 import type { SharedPoint } from '@lerem/core/attendance/sharing';
-import type { Stretch } from '@lerem/core/attendance/timeline';
 import type { Period } from '../attendance/store';
 
 export interface LocationStore {
@@ -8,7 +7,6 @@ export interface LocationStore {
   add(employeeId: string, points: LocationPoint[]): Promise<void>;
   /** Oldest first. */
   shared(employeeId: string, period: Period): Promise<SharedPoint[]>;
-  deleteWithin(employeeId: string, stretch: Stretch): Promise<void>;
   /**
    * Deletes the old points of a few employees, from after the id `cursor`.
    * Answers the next cursor, or null when no employee is left.

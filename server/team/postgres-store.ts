@@ -1,5 +1,5 @@
 import { sql as raw } from 'kysely';
-import { isoText } from '../database/iso-text';
+import { isoText } from '../database/json';
 import type { Sql } from '../database/sql';
 import type { TeamMember, TeamStore } from './store';
 

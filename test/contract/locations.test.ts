@@ -83,6 +83,18 @@ describeContract('location points', world => {
     expect(await held(me)).toEqual(['09:00', '11:00'].map(at));
   });
 
+  it('keeps no point that races the clock-out before it', async () => {
+    const { me, punch, checked, send, share } = await hireWorker(world);
+    await punch('in', '08:00');
+    world.clock.set(at('17:00'));
+    const out = await checked('out', '16:00');
+    await Promise.all([
+      ...['16:01', '16:02', '16:03', '16:04'].map(time => share(point(time))),
+      send(out),
+    ]);
+    expect(await held(me)).toEqual([]);
+  });
+
   it('deletes everyone’s points after 30 days, and takes none that old', async () => {
     const workers = await Promise.all(
       Array.from({ length: 15 }, () => hireWorker(world)),

@@ -51,6 +51,26 @@ describeContract('punches', world => {
     ]);
   });
 
+  it('sums a shift whose punches race one another, each sent twice', async () => {
+    const { checked, send, days } = await hireWorker(world);
+    world.clock.set(at('16:00'));
+    const shift = [
+      await checked('in', '08:00'),
+      await checked('break_start', '12:00'),
+      await checked('break_end', '12:30'),
+      await checked('out', '16:00'),
+    ];
+    const answers = await Promise.all(
+      [...shift, ...shift].map(item => send(item)),
+    );
+    expect(answers.flat()).toMatchObject(
+      Array(8).fill({ status: 'done', faceStatus: 'matched' }),
+    );
+    expect(await days()).toMatchObject([
+      { totalMinutes: 450, punches: shift.map(({ id }) => ({ id })) },
+    ]);
+  });
+
   it('stores once, and tells once of, a punch that is resent many times at once', async () => {
     const { me, checked, send, days } = await hireWorker(world);
     const item = await checked('in', '08:00', { score: 0.3 });

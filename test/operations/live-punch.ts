@@ -38,8 +38,7 @@ export async function interrupt<T>(
       await world.database?.pool.query(
         `select from pg_stat_activity
          where datname = current_database() and wait_event = 'advisory'
-           and query like '%' || $1 || '%'`,
-        [employeeId],
+           and query ~ 'lock_employee|save_punches'`,
       )
     )?.rowCount;
 
