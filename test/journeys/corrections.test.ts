@@ -42,7 +42,7 @@ journey.for(LANGUAGES)(
     await mine.see(t('history.note.awaiting_approval'), t('day.openRequest'));
 
     const theirs = await company.open(dara, { language });
-    await theirs.tap(t('tabs.Team'));
+    await theirs.tap(t('tabs.waiting', { tab: t('tabs.Team'), number: '1' }));
     await theirs.page
       .getByRole('tab', { name: new RegExp(`^${t('team.approvals')}`) })
       .click();

@@ -5,8 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
+import { GUTTER } from '../../themes/metrics';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
+
+/** Puts the icon of a button at either end on the gutter. */
+const EDGE = 5;
 
 export interface HeaderProps {
   /** Words, or a view of the screen's own such as Today's avatar and date. */
@@ -35,7 +39,13 @@ export function Header({
           onPress={navigation.goBack}
         />
       )}
-      <View style={[styles.titles, exit === 'none' && styles.inset]}>
+      <View
+        style={[
+          styles.titles,
+          exit === 'none' && styles.first,
+          !actions && styles.last,
+        ]}
+      >
         {typeof title === 'string' ? (
           <Text
             role="heading"
@@ -69,10 +79,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 60,
-    paddingHorizontal: 5,
+    paddingHorizontal: EDGE,
     paddingVertical: 6,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   titles: { flex: 1 },
-  inset: { paddingStart: 11 },
+  first: { paddingStart: GUTTER - EDGE },
+  last: { paddingEnd: GUTTER - EDGE },
 });

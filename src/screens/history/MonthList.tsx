@@ -2,7 +2,6 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MonthRecord } from '@lerem/core/history/month';
-import { LastUpdated } from '../../components/feedback/LastUpdated';
 import { Message } from '../../components/feedback/Message';
 import { List } from '../../components/lists/List';
 import type { StackParams } from '../../types/navigation';
@@ -10,9 +9,6 @@ import type { Remote } from '../../types/remote';
 import { DayCard } from './DayCard';
 import { MonthPager } from './MonthPager';
 import { MonthSummary } from './MonthSummary';
-
-/** With more days than this, the note at the list's foot is out of sight. */
-const DAYS_IN_VIEW = 4;
 
 interface Props {
   remote: Remote<MonthRecord>;
@@ -33,7 +29,6 @@ export function MonthList({
   const { t } = useTranslation();
   const record = remote.data;
   const days = [...(record?.eventful ?? [])].reverse();
-  const isStale = remote.offline || remote.failure !== null;
   const noPunches = (
     <Message
       icon={CalendarOff}
@@ -48,9 +43,7 @@ export function MonthList({
       header={
         <>
           <MonthPager month={month} onChange={onMonthChange} />
-          {isStale && days.length > DAYS_IN_VIEW && (
-            <LastUpdated remote={remote} />
-          )}
+
           {record &&
             days.length > 0 &&
             (onlyTimeOff ? noPunches : <MonthSummary record={record} />)}

@@ -2,7 +2,6 @@ import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LastUpdated } from '../../components/feedback/LastUpdated';
 import { Message } from '../../components/feedback/Message';
 import { Input } from '../../components/inputs/Input';
 import { List } from '../../components/lists/List';
@@ -31,9 +30,6 @@ export function Board() {
           team &&
           members.length > 0 && (
             <>
-              {(remote.offline || remote.failure) && (
-                <LastUpdated remote={remote} />
-              )}
               {(members.length >= SEARCH_FROM || search !== '') && (
                 <Input
                   label={t('team.search')}

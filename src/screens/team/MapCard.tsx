@@ -12,7 +12,6 @@ import { firstNameOf } from '../../i18n/names';
 import { CARD_RADIUS } from '../../themes/metrics';
 import { THEMES } from '../../themes/themes';
 import type { MapPin, TeamMapProps } from '../../types/device';
-import { presenceOf } from './situation';
 
 interface Props extends Pick<TeamMapProps, 'sites' | 'onPinPress'> {
   members: BoardMember[];
@@ -27,8 +26,12 @@ export function MapCard({ members, located, sites, now, onPinPress }: Props) {
   const format = useFormat();
   const rightToLeft = useRightToLeft();
   const firstNames = located.map(({ name }) => firstNameOf(name));
-  const tones = new Map(
-    members.map(member => [member.employeeId, presenceOf(member)]),
+  const outOfPlace = new Set(
+    members
+      .filter(
+        ({ situation }) => situation === 'away' || situation === 'not_seen',
+      )
+      .map(member => member.employeeId),
   );
 
   function shortName(name: string): string {
@@ -54,6 +57,7 @@ export function MapCard({ members, located, sites, now, onPinPress }: Props) {
         return [];
       }
       const onBreak = state === 'on_break';
+      const workTone = outOfPlace.has(employeeId) ? 'waiting' : 'good';
       return [
         {
           id: employeeId,
@@ -68,10 +72,7 @@ export function MapCard({ members, located, sites, now, onPinPress }: Props) {
             rightToLeft,
           ),
           // A pin's words are black, so it needs the light fills in either theme.
-          color:
-            THEMES.dark.colors[
-              onBreak ? 'muted' : (tones.get(employeeId) ?? 'good')
-            ],
+          color: THEMES.dark.colors[onBreak ? 'muted' : workTone],
         },
       ];
     },
