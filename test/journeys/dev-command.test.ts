@@ -17,7 +17,12 @@ async function openPage(browser: Browser, url: string) {
   const page = await browser.newPage({
     viewport: { width: 1280, height: 860 },
   });
-  onTestFinished(() => page.close());
+  onTestFinished(async ({ task }) => {
+    if (task.result?.state === 'fail') {
+      await page.screenshot({ path: `${SCREENSHOTS}/failed/npm-run-dev.png` });
+    }
+    await page.close();
+  });
   page.setDefaultTimeout(120_000);
   const complaints = collectComplaints(page);
   const loads: string[] = [];

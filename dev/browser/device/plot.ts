@@ -88,17 +88,20 @@ type Box = Point & Size;
 /** Above its pin, or in the nearest row where it covers nothing. */
 function placeLabel(pin: Point, text: string, taken: Box[], size: Size): Box {
   const width = Math.min(widthOf(text), size.width);
-  const x = Math.min(
-    Math.max(pin.x, width / 2 + 4),
-    size.width - width / 2 - 4,
-  );
   const row = LABEL_HEIGHT_PX + 2;
-  const boxes = [-1, 1, -2, 2, -3, 3, -4, 4, -5, 5].map(rows => ({
-    x,
-    y: pin.y + rows * row,
-    width,
-    height: LABEL_HEIGHT_PX,
-  }));
+  const inside = (x: number) =>
+    Math.min(Math.max(x, width / 2 + 4), size.width - width / 2 - 4);
+  const aside = width / 2 - DOT_PX;
+  const boxes = [1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5]
+    .flatMap(rows => [pin.y - rows * row, pin.y + rows * row])
+    .flatMap(y =>
+      [0, aside, -aside].map(shift => ({
+        x: inside(pin.x + shift),
+        y,
+        width,
+        height: LABEL_HEIGHT_PX,
+      })),
+    );
   const isFree = (box: Box) =>
     box.y > row / 2 &&
     box.y < size.height - row / 2 &&
