@@ -43,7 +43,7 @@ export function createDayWording(language: Language, format: Format) {
       switch (note.kind) {
         case 'refused':
           return t('history.note.refused', {
-            reason: t(`day.refusal.${note.reason}`),
+            reason: t(`refusal.${note.reason}.title`),
             time: format.time(note.time, timezone),
           });
         case 'flagged':

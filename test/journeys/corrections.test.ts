@@ -155,6 +155,6 @@ journey(
     await phone.tap('Team');
     await phone.tap('Approvals');
     await phone.tap('Approved');
-    expect(await photo(phone, 'Newly enrolled photo')).toMatch(/^data:image/);
+    expect(await photo(phone, 'New reference photo')).toMatch(/^data:image/);
   },
 );

@@ -18,7 +18,7 @@ export function RecordedPunch({ punch, setAside, onToggle }: Props) {
   const queued = punch.syncStatus === 'queued';
   const status = queued ? syncOf(punch) : verificationOf(punch);
   const { label, tone } = placeFault
-    ? ({ label: t(`day.refusal.${placeFault}`), tone: 'bad' } as const)
+    ? ({ label: t(`refusal.${placeFault}.title`), tone: 'bad' } as const)
     : status;
   const notes = [
     ...(tone === 'good' ? [] : [label]),

@@ -41,7 +41,7 @@ export function remarksOn(punch: Punch, format: Format): Fact[] {
   const remarks: Fact[] = [];
   const add = (label: string, tone: Tone) => remarks.push({ label, tone });
   if (placeFault) {
-    add(i18n.t(`day.refusal.${placeFault}`), 'bad');
+    add(i18n.t(`refusal.${placeFault}.title`), 'bad');
   }
   if (punch.createdOffline) {
     add(

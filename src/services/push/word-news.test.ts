@@ -41,7 +41,7 @@ const CASES: [string, string, News][] = [
   ],
   [
     'Your clock-in was rejected',
-    '5 Mar, 01:30: it was made outside your site. You can ask for a correction.',
+    '5 Mar, 01:30. It was made outside your site. You can ask for a correction.',
     {
       kind: 'punch_rejected',
       punchKind: 'in',

@@ -54,8 +54,9 @@ export function wordNews(
     case 'punch_rejected':
       return {
         title: t(`news.punchRejected.${news.punchKind}`),
-        body: t(`news.rejection.${news.reason}`, {
+        body: t('news.rejection', {
           when: format.dateTime(news.deviceTime),
+          reason: t(`sync.reasons.${news.reason}`),
         }),
       };
   }
