@@ -1,17 +1,32 @@
 -- Minutes come from the segments that the server stored, so they equal the app's.
 
-create view private.leave_days as
-select employee_id, end_date, charged as date, half_day
-from leave_requests, unnest(charged_dates) charged
-where status = 'approved';
+-- A row for each day of approved leave, so that asking for a date reads no other.
+create table private.leave_days (
+  employee_id uuid not null,
+  date date not null,
+  request_id uuid not null,
+  half_day boolean not null,
+  primary key (employee_id, date, request_id)
+);
+
+create function private.list_leave_days() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  delete from private.leave_days
+  where employee_id = old.employee_id and date = any (old.charged_dates) and request_id = old.id;
+  insert into private.leave_days
+  select new.employee_id, unnest(new.charged_dates), new.id, new.half_day where new.status = 'approved';
+  return null;
+end $$;
+create trigger list_days after insert or update or delete on leave_requests
+for each row execute function private.list_leave_days();
 
 -- Work on a full day of leave is in doubt until HR has reviewed its clock-in.
+-- Here and below, `offset 0` keeps a look-up from becoming a hash of everyone's leave.
 create view private.reviewed_segments as
 select s.*, case
   when s.status = 'counted' and exists (
-    select from leave_requests l
-    where l.employee_id = s.employee_id and l.status = 'approved' and l.end_date >= s.date
-      and s.date = any (l.charged_dates) and not l.half_day)
+    select from private.leave_days where employee_id = s.employee_id and date = s.date and not half_day offset 0)
   then (select outcome from punch_reviews where punch_id = s.in_punch_id) is null
   else false
 end as on_leave,
@@ -39,9 +54,7 @@ lateral (
 ) arrival,
 lateral (
   select exists (select from holidays where date = shift.date) or exists (
-    select from leave_requests l
-    where l.employee_id = shift.employee_id and l.status = 'approved' and l.end_date >= shift.date
-      and shift.date = any (l.charged_dates)
+    select from private.leave_days where employee_id = shift.employee_id and date = shift.date offset 0
   ) as stands
 ) excuse;
 

@@ -85,30 +85,31 @@ left join punch_reviews r on r.punch_id = p.id
 left join withdrawn_punches w on w.punch_id = p.id;
 
 create view review_list as
-select p.punch_id, e.name as employee, e.email, p.date, p.time, p.kind, p.site,
+select p.punch_id, e.name as employee, e.email, doubt.date, p.time, p.kind, p.site,
   btrim(concat_ws(' ', p.doubts, doubt.reasons)) as reasons, p.made_offline, p.received_at, e.id as employee_id, e.manager_id
 from employees e,
 lateral (
-  select punch_id, string_agg(reason, ' ') as reasons
+  select punch_id, date, string_agg(reason, ' ') as reasons
   from (
-    select id as punch_id, null as reason from punches
+    select id as punch_id, date, null as reason from punches
     where employee_id = e.id and (flags <> '{}' or face_status = 'rejected' or place_fault is not null)
     union all
-    select unnest(stray_punch_ids), 'There is no punch for it to pair with.' from private.days
+    select stray, (select date from punches where id = stray), 'There is no punch for it to pair with.'
+    from private.days, unnest(stray_punch_ids) stray
     where employee_id = e.id and stray_punch_ids <> '{}'
     union all
-    select in_punch_id, 'No clock-out followed it.' from private.reviewed_segments
+    select in_punch_id, date, 'No clock-out followed it.' from private.reviewed_segments
     where employee_id = e.id and unfinished
     union all
-    select out_punch_id, 'It ended more than 16 hours of work.' from segments
-    where employee_id = e.id and overlong and status = 'counted'
+    select out_punch_id, (select date from punches where id = out_punch_id), 'It ended more than 16 hours of work.'
+    from segments where employee_id = e.id and overlong and status = 'counted'
     union all
-    select s.in_punch_id, 'It began work on a full day of leave.'
+    select s.in_punch_id, l.date, 'It began work on a full day of leave.'
     from private.leave_days l,
       lateral (select in_punch_id from private.reviewed_segments where (employee_id, date) = (e.id, l.date) and on_leave offset 0) s
     where l.employee_id = e.id
   ) doubts
-  group by punch_id
+  group by punch_id, date
 ) doubt,
 -- `offset 0` keeps this a look-up by id, however many doubts the planner expects.
 lateral (select * from punch_log where punch_id = doubt.punch_id offset 0) p
