@@ -8,7 +8,7 @@ export type RequestStatus = z.infer<typeof requestStatus>;
 
 export const decision = z.object({
   status: z.enum(['approved', 'rejected']),
-  comment: text(MAX_COMMENT).optional(),
+  comment: text(MAX_COMMENT).nullish(),
 });
 export type Decision = z.infer<typeof decision>;
 

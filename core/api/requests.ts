@@ -32,7 +32,7 @@ export const requestForm = z.object({
   title: requiredText(MAX_TITLE),
   details: text(MAX_DETAILS).default(''),
   forDate: date.nullish(),
-  correction: correction.optional(),
+  correction: correction.nullish(),
   attachmentId: id.optional(),
 });
 export type RequestForm = z.infer<typeof requestForm>;

@@ -49,7 +49,7 @@ it.each([
   ['rejected', REJECTED],
 ])(
   'revises mostly %s punches from the narrowest covering window as from the whole history',
-  (_, usual) => {
+  (_name, usual) => {
     const history = fc.array(anyPunch(usual), { minLength: 30, maxLength: 50 });
     let narrowed = 0;
     fc.assert(

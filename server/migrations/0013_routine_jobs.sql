@@ -148,7 +148,9 @@ begin
   delete from shift_assignments where employee_id = leaver and starts_at > now();
   get diagnostics removed = row_count;
   return format('%s can no longer sign in. Removed %s.', leaver_name, private.counted(removed, 'future shift'))
-    || case when reports > 0 then format(' HR now decides for their %s.', private.counted(reports, 'report')) else '' end;
+    || case when reports > 0 then format(' HR now decides for their %s.', private.counted(reports, 'report')) else '' end
+    || case when exists (select from leave_requests where employee_id = leaver and status = 'approved' and end_date > current_date)
+      then ' They have approved leave still to come, which stays in the timesheet unless you undo it.' else '' end;
 end $$;
 
 create function reset_face(email text) returns text

@@ -24,6 +24,14 @@ const correction = {
 };
 
 describeContract('general requests', world => {
+  it('takes null for a field that may be left out', async () => {
+    const { me, manager } = await hireTeam(world);
+    const request = await sendRequest(me, { forDate: null, correction: null });
+    expect(
+      await manager.call(decideRequest, deciding(request, 'approved', null)),
+    ).toMatchObject({ status: 'approved', comment: null, correction: null });
+  });
+
   it.each(requestType.options)(
     'carries a request of type %s to the manager and the answer back',
     async type => {

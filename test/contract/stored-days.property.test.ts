@@ -111,9 +111,12 @@ describeContract('stored days', world => {
         }
       } else if (next.review) {
         for (const { id } of sentOne(next.pick)) {
-          await locked(stores =>
-            reviewPunch(stores, id, next.review, { by: 'hr' }, now),
-          );
+          await locked(async stores => {
+            // A withdrawn punch cannot be accepted.
+            const [{ punch }] = await stores.attendance.punches([id]);
+            const outcome = punch.withdrawn ? 'set_aside' : next.review;
+            await reviewPunch(stores, id, outcome, { by: 'hr' }, now);
+          });
         }
       } else if (next.timezone) {
         await world.hr.updateEmployee(me.id, { timezone: next.timezone });

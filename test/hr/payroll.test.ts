@@ -279,6 +279,18 @@ it('warns of a manager who cannot act, and of a shift that ends the next day', a
   ]);
 });
 
+it('warns that a leaver still has approved leave to come', async () => {
+  const leaver = await hire();
+  await schedule(leaver, '08:00', '16:00', '04-01', '04-07');
+  await hr.sql(`select open_leave_year(2090, 'Annual', 20)`);
+  await approve(await askLeave(leaver, '2090-01-01', '2090-01-01'));
+  const [{ said }] = await hr.sql(
+    'select deactivate_employee($1) as said',
+    leaver.email,
+  );
+  expect(said).toContain('They have approved leave still to come');
+});
+
 it('runs a command that waited for a server once, when two start', async () => {
   const shilan = await hire();
   const { id } = await sendRequest(shilan);

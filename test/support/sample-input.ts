@@ -46,7 +46,7 @@ export function sampleInput(endpoint: Endpoint, known: object = {}) {
     if (schema.anyOf) {
       return sample(schema.anyOf[0]);
     }
-    switch (schema.format ?? schema.type) {
+    switch (schema.format ?? [schema.type].flat()[0]) {
       case 'object':
         return Object.fromEntries(
           Object.entries(schema.properties ?? {}).map(([key, field]) => [
