@@ -11,13 +11,16 @@ export interface DemoPhone {
 
 /** Each person has a phone of their own, so that all can stay signed in. */
 export function phoneOf(owner: DemoLogin): DemoPhone {
+  const surroundings = storedValue(phoneKey(owner.id, 'surroundings'), {
+    ...NEW_PHONE,
+    ...atWork(owner),
+  });
+  // The page in the frame knows only what has been saved.
+  surroundings.update({});
   return {
     owner,
     user: storedValue(phoneKey(owner.id, 'user'), { id: owner.id }),
-    surroundings: storedValue(phoneKey(owner.id, 'surroundings'), {
-      ...NEW_PHONE,
-      ...atWork(owner),
-    }),
+    surroundings,
   };
 }
 

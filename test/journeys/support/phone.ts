@@ -29,6 +29,27 @@ export function drivePhone(
   const set = (change: Partial<Surroundings>) =>
     page.evaluate(fields => phone.surroundings.update(fields), change);
 
+  /** Prefers a control in the top sheet, and then one with exactly that name. */
+  async function tap(name: Words): Promise<void> {
+    await control(name).first().waitFor();
+    const inSheet = page.locator('[aria-modal=true] *');
+    const choices = [control(name, true), control(name)];
+    for (const choice of [...choices.map(c => c.and(inSheet)), ...choices]) {
+      // The element itself, since its name may change as a count loads.
+      const [element] = await choice.first().elementHandles();
+      if (element) {
+        return element
+          .click()
+          .catch((error: Error) =>
+            error.message.includes('not attached')
+              ? tap(name)
+              : Promise.reject(error),
+          );
+      }
+    }
+    return tap(name);
+  }
+
   async function closeCover() {
     await page.locator('#system dialog').waitFor();
     const { cover } = await system();
@@ -56,18 +77,7 @@ export function drivePhone(
       await set({ permissions: { ...permissions, ...change } });
     },
 
-    /** Prefers a control in the top sheet, and then one with exactly that name. */
-    async tap(name: Words) {
-      await control(name).first().waitFor();
-      const inSheet = page.locator('[aria-modal=true] *');
-      const choices = [control(name, true), control(name)];
-      for (const choice of [...choices.map(c => c.and(inSheet)), ...choices]) {
-        if ((await choice.count()) > 0) {
-          return choice.first().click();
-        }
-      }
-      return control(name).first().click();
-    },
+    tap,
 
     type: (label: Words, value: string) => field(label).fill(value),
 
