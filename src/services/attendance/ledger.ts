@@ -16,7 +16,7 @@ export type Ledger = ReturnType<typeof openLedger>;
 
 /** Where the employee stands: the server's last word, with this phone's punches. */
 export function openLedger(
-  { device, profile, foreground }: SignedIn,
+  { device, profile, foreground, serverClock }: SignedIn,
   queue: PunchQueue,
 ) {
   const { clock } = device;
@@ -41,9 +41,11 @@ export function openLedger(
     date.set(dateNow());
     if (days) {
       const now = clock.now();
+      // A clock that was put back must not undo the punches made before.
+      const atLeast = Math.max(now, serverClock.latest()?.serverTime ?? now);
       const known = {
         date: date.get(),
-        status: shiftStatus(punchesOf(days), now),
+        status: shiftStatus(punchesOf(days), atLeast),
         days,
         calendar: calendar.get(),
       };

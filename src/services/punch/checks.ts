@@ -6,19 +6,26 @@ import type { PunchRefusal } from '../../types/punch';
 import type { Account } from '../account';
 
 export function stateRefusal(
-  { ledger }: Account,
+  { device, ledger }: Account,
   kind: PunchKind,
 ): PunchRefusal | null {
   const status = ledger.status.get();
   if (!status) {
     return { reason: 'state_unknown' };
   }
-  return nextState(status.state, kind) ? null : { reason: 'wrong_state' };
+  if (!nextState(status.state, kind)) {
+    return { reason: 'wrong_state' };
+  }
+  // Offline too, a clock that stands before the last punch cannot date the next.
+  return wrongClock(toMs(status.since ?? 0) - device.clock.now());
 }
 
 /** Judges the phone's clock by the server's latest answer. */
 export function clockRefusal({ serverClock }: Account): PunchRefusal | null {
-  const offMs = Math.abs(serverClock.latest()?.aheadMs ?? 0);
+  return wrongClock(Math.abs(serverClock.latest()?.aheadMs ?? 0));
+}
+
+function wrongClock(offMs: number): PunchRefusal | null {
   return offMs > CLOCK_TOLERANCE_MS
     ? { reason: 'clock_wrong', minutesOff: Math.round(offMs / MINUTE) }
     : null;

@@ -242,6 +242,18 @@ describeOn('memory', 'the punch flow', world => {
     expect(punch?.flags.sort()).toEqual(['clock_changed', 'mocked_position']);
   });
 
+  it('stays on shift when the clock is put back a day, and asks for it to be fixed', async () => {
+    const { phone, handset } = await employeeWithPhone(world);
+    await phone.punch('in');
+    await phone.setConnected(false);
+    handset.clock.setError(-24 * HOUR);
+    await phone.relaunch();
+    expect([phone.state(), phone.sharing()]).toEqual(['on_shift', 'on']);
+    expect(await phone.punch('out')).toEqual(
+      refused('clock_wrong', { minutesOff: 1440 }),
+    );
+  });
+
   it('never dates a punch before the one that it follows', async () => {
     const { phone, handset } = await employeeWithPhone(world);
     await phone.punch('in');
