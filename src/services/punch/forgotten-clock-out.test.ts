@@ -35,6 +35,23 @@ describeOn('memory', 'a forgotten clock-out', world => {
     ]);
   });
 
+  it('sends none of the waiting points from after the time of leaving', async () => {
+    const { phone, network } = await employeeWithPhone(world);
+    await phone.punch('in');
+    await phone.setConnected(false);
+    await phone.sendFix();
+    await phone.sleep(12 * HOUR);
+    await phone.sendFix();
+    proposeClockOut(phone.account(), LEFT_AT, '');
+    await phone.setConnected(true);
+    expect(
+      network
+        .callsTo('POST /sync/locations')
+        .flatMap(call => JSON.parse(String(call.body)).points)
+        .map(point => toMs(point.recordedAt) < LEFT_AT),
+    ).toEqual([true]);
+  });
+
   it('refuses a time before the last punch or after now', async () => {
     const { phone } = await employeeWithPhone(world);
     await phone.punch('in');

@@ -52,9 +52,12 @@ export function proposeClockOut(
   if (!sent) {
     throw new FailureError('invalid_input');
   }
-  account.outbox.punches.add({
+  const { punches, points } = account.outbox;
+  punches.add({
     sent,
     punch: queuedPunch(sent, account.profile.get().timezone),
   });
+  // Where they went after leaving is not work, so it never leaves the phone.
+  points.remove(points.since(deviceTime));
   void account.sync.flushNow();
 }

@@ -1,4 +1,5 @@
 import type { LocationPoint } from '@lerem/core/api/attendance';
+import { toMs } from '@lerem/core/time/units';
 import type { KeyValueStore } from '../../types/device';
 import { readAll, slot } from '../storage/slot';
 import { watched } from '../watched';
@@ -32,6 +33,11 @@ export function openPointQueue(storage: KeyValueStore, employeeId: string) {
     discarded: watched(0),
     oldest: (limit: number) =>
       entries.slice(0, limit).map(({ point }) => point),
+
+    since: (time: string) =>
+      entries
+        .map(({ point }) => point)
+        .filter(point => toMs(point.recordedAt) >= toMs(time)),
 
     /** On a full disk the point is still sent, unless the app is closed first. */
     add(point: LocationPoint): void {
