@@ -41,6 +41,14 @@ describe('a month’s total', () => {
     ]);
   });
 
+  test.each([
+    { halfDay: true, due: 120 },
+    { halfDay: false, due: 0 },
+  ])('is due $due minutes of four hours on leave', ({ halfDay, due }) => {
+    const leave = [{ date: '2027-01-10', halfDay, typeName: { en: 'Sick' } }];
+    expect(january([], { ...MORNING, leave }).dueMinutes).toBe(due);
+  });
+
   test('stands against the shifts that have begun, less holidays', () => {
     const record = january([], {
       shifts: ['10', '11', '12', '13'].map(day =>

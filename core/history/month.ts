@@ -101,11 +101,16 @@ export function planOn(calendar: Calendar, date: string): Calendar {
   return calendarWithin([calendar], { from: date, to: date });
 }
 
-/** Scheduled minutes, less those on holidays and leave. */
-export function dueMinutes(calendar: Calendar): number {
-  return scheduledMinutes(
-    calendar.shifts.filter(shift => !isExcused(calendar, shift.date)),
-  );
+/** Scheduled minutes, less those on holidays and leave. Half a day of leave takes half. */
+export function dueMinutes({ shifts, holidays, leave }: Calendar): number {
+  const minutes = shifts
+    .filter(({ date }) => !holidays.some(holiday => holiday.date === date))
+    .map(shift => {
+      const off = leave.find(({ date }) => date === shift.date);
+      const shareLeft = off?.halfDay ? 0.5 : 0;
+      return scheduledMinutes([shift]) * (off ? shareLeft : 1);
+    });
+  return Math.round(minutes.reduce((total, each) => total + each, 0));
 }
 
 function segmentsOf(days: readonly Day[]) {

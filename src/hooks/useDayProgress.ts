@@ -1,6 +1,5 @@
 import { liveTotal } from '@lerem/core/attendance/days';
-import { scheduledMinutes } from '@lerem/core/schedule/shifts';
-import { isExcused } from '@lerem/core/schedule/turnout';
+import { dueMinutes, planOn } from '@lerem/core/history/month';
 import { MINUTE } from '@lerem/core/time/units';
 import type { TodayView } from '../types/attendance';
 import { useNow } from './useNow';
@@ -12,10 +11,6 @@ export function useDayProgress({ date, status, days, calendar }: TodayView) {
   const day = days.find(candidate => candidate.date === workDate);
   return {
     worked: day ? liveTotal(day, now) : 0,
-    due: isExcused(calendar, workDate)
-      ? 0
-      : scheduledMinutes(
-          calendar.shifts.filter(shift => shift.date === workDate),
-        ),
+    due: dueMinutes(planOn(calendar, workDate)),
   };
 }
