@@ -1,6 +1,6 @@
 import { HOUR, minutesBetween, toMs, type Instant } from '../time/units';
 import type { Day, Punch, Segment } from './model';
-import { pairPunches, unpaidBreaks, type Pair } from './pairing';
+import { pairPunches, unpaidBreaks, type Pair, type Pairing } from './pairing';
 import { hasOpenFlag, standingOf } from './standing';
 
 /** A segment open for longer than this was probably forgotten. */
@@ -8,7 +8,10 @@ export const LONG_SEGMENT_MS = 16 * HOUR;
 
 /** One employee's days, oldest first, from their punches in any order. */
 export function deriveDays(punches: readonly Punch[]): Day[] {
-  const { pairs, strays, placed } = pairPunches(punches);
+  return daysOf(pairPunches(punches));
+}
+
+export function daysOf({ pairs, strays, placed }: Pairing): Day[] {
   const segments = new Map(
     pairs.map((pair, index) => [
       pair.in,

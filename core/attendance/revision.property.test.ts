@@ -7,7 +7,7 @@ import {
   REJECTED,
 } from '../../test/support/punch-builder';
 import { HOUR, toIso, toMs } from '../time/units';
-import { covers, revise } from './revision';
+import { coveringPart, revise } from './revision';
 
 const anyPunch = usual =>
   fc
@@ -63,14 +63,13 @@ it.each([
         const end = all.filter(
           each => each.deviceTime <= added.deviceTime,
         ).length;
-        const { punches } = Array.from(
-          { length: all.length + 1 },
-          (_, margin) => ({
-            punches: all.slice(Math.max(0, start - margin), end + margin),
-            hasEarlier: start > margin,
-            hasLater: end + margin < all.length,
-          }),
-        ).find(window => covers(window, [added]));
+        const punches = Array.from({ length: all.length + 1 }, (_, margin) => ({
+          punches: all.slice(Math.max(0, start - margin), end + margin),
+          hasEarlier: start > margin,
+          hasLater: end + margin < all.length,
+        }))
+          .map(window => coveringPart(window, [added]))
+          .find(Boolean);
         narrowed += Number(punches.length < all.length);
         expect(revise(punches, [...punches, added])).toEqual(
           revise(all, [...all, added]),

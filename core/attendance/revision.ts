@@ -1,10 +1,11 @@
 import { DAY, HOUR, toMs } from '../time/units';
-import { deriveDays } from './days';
+import { daysOf } from './days';
 import type { Day, Punch } from './model';
+import { pairPunches, type Pairing } from './pairing';
 import { standingOf } from './standing';
 import {
   privateStretches,
-  stateChanges,
+  statesOf,
   without,
   type StateChange,
   type Stretch,
@@ -30,35 +31,41 @@ export interface Revision {
   madePrivate: Stretch[];
 }
 
+const timeOf = (punch: Punch) => toMs(punch.deviceTime);
+
 const ZONE_FURTHEST_AHEAD = 14 * HOUR;
 const ZONE_FURTHEST_BEHIND = 12 * HOUR;
 
 /**
- * Whether a window holds, whole, every day that adding or altering `changed`
- * can alter. Such a change reaches only to the fresh start on either side.
+ * The part of a window that holds, whole, every day that adding or altering
+ * `changed` can alter, or null if the window is too narrow. Such a change
+ * reaches only to the fresh start on either side.
  */
-export function covers(
+export function coveringPart(
   window: PunchWindow,
   changed: readonly Punch[],
-): boolean {
-  const times = changed.map(punch => toMs(punch.deviceTime));
-  const [first, last] = [Math.min(...times), Math.max(...times)];
-  const starts = freshStarts(window, changed);
+): Punch[] | null {
+  const times = window.punches.map(timeOf);
+  const changedTimes = changed.map(timeOf);
+  const [first, last] = [Math.min(...changedTimes), Math.max(...changedTimes)];
+  const starts = freshStarts(window, times, changed);
   const from = starts.filter(start => start < first).at(-1);
   const until = starts.find(start => start > last);
   if (from === undefined || until === undefined) {
-    return false;
+    return null;
   }
-  const [earliest = from, latest = until] = [starts[0], starts.at(-1)];
-  return [...window.punches, ...changed]
-    .filter(({ deviceTime }) => from <= toMs(deviceTime))
-    .filter(({ deviceTime }) => toMs(deviceTime) < until)
-    .map(punch => toMs(punch.date))
-    .every(
-      midnight =>
-        earliest < midnight - ZONE_FURTHEST_AHEAD &&
-        latest >= midnight + DAY + ZONE_FURTHEST_BEHIND,
-    );
+  const between = (start: number, end: number) =>
+    window.punches.filter((_, at) => start <= times[at]! && times[at]! < end);
+  const midnights = Array.from(
+    new Set([...between(from, until), ...changed].map(({ date }) => date)),
+    toMs,
+  );
+  const dawn = Math.min(...midnights) - ZONE_FURTHEST_AHEAD;
+  const dusk = Math.max(...midnights) + DAY + ZONE_FURTHEST_BEHIND;
+  const earliest = starts.filter(start => start < dawn).at(-1);
+  return earliest !== undefined && starts.some(start => start >= dusk)
+    ? between(Math.min(earliest, from), Infinity)
+    : null;
 }
 
 /** Compares the punches of a covering window before and after a change. */
@@ -66,8 +73,9 @@ export function revise(
   before: readonly Punch[],
   after: readonly Punch[],
 ): Revision {
-  const days = changedDays(before, after);
-  const [oldStates, newStates] = [stateChanges(before), stateChanges(after)];
+  const [was, is] = [pairPunches(before), pairPunches(after)];
+  const days = dayDifferences(was, is);
+  const [oldStates, newStates] = [statesOf(was), statesOf(is)];
   const states = differences(oldStates, newStates, {
     keyOf: state => state.since,
     same: (a, b) =>
@@ -102,7 +110,11 @@ export function changedDays(
   before: readonly Punch[],
   after: readonly Punch[],
 ): Differences<Day> {
-  return differences(deriveDays(before), deriveDays(after), {
+  return dayDifferences(pairPunches(before), pairPunches(after));
+}
+
+function dayDifferences(was: Pairing, is: Pairing): Differences<Day> {
+  return differences(daysOf(was), daysOf(is), {
     keyOf: day => day.date,
     same: isSameDay,
   });
@@ -125,9 +137,9 @@ function isSameDay(a: Day, b: Day): boolean {
  */
 function freshStarts(
   { punches, hasEarlier, hasLater }: PunchWindow,
+  times: number[],
   changed: readonly Punch[],
 ): number[] {
-  const times = punches.map(punch => toMs(punch.deviceTime));
   const seenFrom = hasEarlier ? (times[0] ?? Infinity) : -Infinity;
   const proposedDates = new Set(
     [...punches, ...changed]

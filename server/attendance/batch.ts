@@ -46,15 +46,16 @@ export async function judgeBatch(
     return { results, fresh: [], added: [], before: [] };
   }
   const period = periodOf(valid.map(({ deviceTime }) => deviceTime));
-  const context = await stores.attendance.contextOf(
-    employee.id,
-    period,
-    FIRST_MARGIN,
-    valid.map(({ id }) => id),
-  );
+  const { known, around, sites, faces, version } =
+    await stores.attendance.contextOf(
+      employee.id,
+      period,
+      FIRST_MARGIN,
+      valid.map(({ id }) => id),
+    );
 
   const results = new Map<string, PunchResult>();
-  for (const punch of context.known) {
+  for (const punch of known) {
     const own = punch.employeeId === employee.id;
     results.set(
       punch.id,
@@ -75,9 +76,8 @@ export async function judgeBatch(
     }
   }
 
-  const facts = { ...context, employee, period, now };
   const fresh = [...unseen.values()];
-  const added = judgePunches(fresh, facts);
+  const added = judgePunches(fresh, { employee, around, sites, faces, now });
   for (const { punch } of added) {
     results.set(punch.id, resultOf(punch));
   }
@@ -88,10 +88,11 @@ export async function judgeBatch(
     })),
     fresh,
     added,
-    before: punchesOf(
-      await neighboursOf(stores, employee.id, punchesOf(added), facts),
-    ),
-    version: context.version,
+    before: await neighboursOf(stores, employee.id, punchesOf(added), {
+      period,
+      around,
+    }),
+    version,
   };
 }
 

@@ -3,7 +3,7 @@ import { isUnapproved } from '@lerem/core/attendance/standing';
 import { toIso } from '@lerem/core/time/units';
 import type { Stores } from '../database/database';
 import { ApiError } from '../http/api-error';
-import { applyChange, neighboursOf, punchesOf } from './revise';
+import { applyChange, neighboursOf } from './revise';
 import type { Review } from './store';
 
 /**
@@ -34,7 +34,7 @@ export async function reviewPunch(
       'A correction removed that punch. To bring its time back, correct the day.',
     );
   }
-  const before = punchesOf(await neighboursOf(stores, employeeId, [punch]));
+  const before = await neighboursOf(stores, employeeId, [punch]);
   const after = before.map(each =>
     each.id === punch.id ? { ...each, review: outcome } : each,
   );

@@ -1,5 +1,9 @@
 import type { Punch } from '@lerem/core/attendance/model';
-import { covers, revise, type Revision } from '@lerem/core/attendance/revision';
+import {
+  coveringPart,
+  revise,
+  type Revision,
+} from '@lerem/core/attendance/revision';
 import { toIso, toMs, type Instant } from '@lerem/core/time/units';
 import type { Stores } from '../database/database';
 import { ApiError } from '../http/api-error';
@@ -22,7 +26,7 @@ export async function neighboursOf(
   employeeId: string,
   changed: readonly Punch[],
   atHand?: { period: Period; around: StoredPunch[] },
-): Promise<StoredPunch[]> {
+): Promise<Punch[]> {
   if (changed.length === 0) {
     return [];
   }
@@ -36,8 +40,9 @@ export async function neighboursOf(
     const later = punches.filter(punch => punch.deviceTime > period.to);
     const hasEarlier = earlier.length === margin;
     const hasLater = later.length === margin;
-    if (covers({ punches, hasEarlier, hasLater }, changed)) {
-      return around;
+    const part = coveringPart({ punches, hasEarlier, hasLater }, changed);
+    if (part) {
+      return part;
     }
   }
 }

@@ -13,7 +13,7 @@ import type { Employee } from '../employees/store';
 import type { Context, NewPunch } from './store';
 
 /** What the server knows for itself, since it trusts no phone. */
-export interface Facts extends Context {
+interface Facts extends Pick<Context, 'around' | 'sites' | 'faces'> {
   employee: Employee;
   now: number;
 }

@@ -53,7 +53,7 @@ export async function previewCorrection(
     ...setAside,
     ...proposedPunches(correction, trial, timezone),
   ];
-  const punches = punchesOf(await neighboursOf(stores, id, changed));
+  const punches = await neighboursOf(stores, id, changed);
   const corrected = applyCorrection(punches, correction, trial, timezone);
   const { after } = changedDays(punches, corrected);
   const first = after.find(day => day.corrected) ?? setAside[0];
@@ -73,7 +73,7 @@ export async function proposeCorrection(
     employee.timezone,
   );
   await applyChange(stores, employee.id, {
-    before: punchesOf(await neighboursOf(stores, employee.id, punches)),
+    before: await neighboursOf(stores, employee.id, punches),
     added: punches.map(punch => ({
       employeeId: employee.id,
       punch: { ...punch, id: randomUUID() },
@@ -111,7 +111,7 @@ export async function punchesNear(
     ...punchesOf(await stores.attendance.proposedBy(requestId)),
     ...(await ownPunches(stores, employeeId, correction.setAside)),
   ];
-  return punchesOf(await neighboursOf(stores, employeeId, changed));
+  return neighboursOf(stores, employeeId, changed);
 }
 
 async function ownPunches(
