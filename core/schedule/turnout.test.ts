@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { calendarOf, shift } from '../../test/support/calendar-builder';
 import { baghdad, punch, REJECTED } from '../../test/support/punch-builder';
 import { deriveDays } from '../attendance/days';
-import { turnoutOf } from './turnout';
+import { shiftsToWork, turnoutOf } from './turnout';
 
 function turnout(punches, now, plans = {}) {
   const calendar = calendarOf({ shifts: [shift('08:00', '16:00')], ...plans });
@@ -66,4 +66,18 @@ it.each([
   expect(turnout([punch('in', '12:00')], '13:00', plans)).toEqual([
     ['attended', 0],
   ]);
+});
+
+it.each([
+  [1, 'an ordinary day', {}],
+  [0, 'a holiday', { holidays: [{ date: '2027-01-10' }] }],
+  [0, 'a day of leave', { leave: [{ date: '2027-01-10', halfDay: false }] }],
+  [
+    1,
+    'half a day of leave',
+    { leave: [{ date: '2027-01-10', halfDay: true }] },
+  ],
+])('leaves %i of one shift to work on %s', (count, _, plans) => {
+  const calendar = calendarOf({ shifts: [shift('08:00', '16:00')], ...plans });
+  expect(shiftsToWork(calendar)).toHaveLength(count);
 });

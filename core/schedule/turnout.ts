@@ -27,6 +27,15 @@ export function isExcused(calendar: Calendar, date: string): boolean {
   );
 }
 
+/** With half a day of leave, the other half is still to be worked. */
+export function shiftsToWork(calendar: Calendar): Shift[] {
+  return calendar.shifts.filter(
+    ({ date }) =>
+      !isExcused(calendar, date) ||
+      calendar.leave.some(leave => leave.date === date && leave.halfDay),
+  );
+}
+
 /**
  * How each shift of a calendar was kept. Instants are compared, not dates, so
  * pass the segments of the neighbouring days too.

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Calendar, Shift } from '@lerem/core/api/calendar';
 import { dueMinutes } from '@lerem/core/history/month';
 import { endsNextDay } from '@lerem/core/schedule/shifts';
+import { shiftsToWork } from '@lerem/core/schedule/turnout';
 import { DateCard } from '../../components/days/DateCard';
 import { Entry } from '../../components/days/Entry';
 import { Icon } from '../../components/icons/Icon';
@@ -22,9 +23,7 @@ export function PlannedDay({ date, plan, isToday }: Props) {
   const format = useFormat();
   const timeOff = useDayWording().timeOff(plan);
   const due = dueMinutes(plan);
-  // With half a day of leave, the other half is still to be worked.
-  const shifts =
-    due > 0 || plan.leave.some(leave => leave.halfDay) ? plan.shifts : [];
+  const shifts = shiftsToWork(plan);
   const restTone = timeOff.length > 0 ? 'muted' : undefined;
   const sites = [...new Set(shifts.map(shift => shift.siteName))];
   return (

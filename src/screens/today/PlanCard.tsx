@@ -5,6 +5,7 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Calendar } from '@lerem/core/api/calendar';
+import { shiftsToWork } from '@lerem/core/schedule/turnout';
 import { Card } from '../../components/cards/Card';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -14,7 +15,8 @@ import { Line } from './Line';
 export function PlanCard({ calendar }: { calendar: Calendar }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { shifts, holidays, leave } = calendar;
+  const { holidays, leave } = calendar;
+  const shifts = shiftsToWork(calendar);
   const sites = [...new Set(shifts.map(shift => shift.siteName))];
   const hoursAt = (site: string) =>
     format.list(
