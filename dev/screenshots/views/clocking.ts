@@ -3,7 +3,7 @@ import { MINUTE, toIso } from '@lerem/core/time/units';
 import { instantInZone } from '@lerem/core/time/zones';
 import type { Company } from '../../../test/journeys/support/company';
 import type { PhoneOptions } from '../../../test/journeys/support/open-phone';
-import { LOGINS } from '../../company/people';
+import { LOGINS, ON_LEAVE } from '../../company/people';
 import { near, SITES, TIMEZONE } from '../../company/places';
 import { goOffline, see, tap, type Step, type View } from './view';
 
@@ -62,6 +62,24 @@ const BREAK_OFFLINE = [
   see('punch.pendingHelp'),
 ];
 
+const REJECTED_AFTER_SYNC: Step[] = [
+  see('shiftState.off'),
+  goOffline,
+  ...CLOCK_IN,
+  tap('common.done'),
+  phone => phone.set({ network: 'online' }),
+  see('today.correct'),
+  phone =>
+    phone.page.locator('.banner').getByLabel('Dismiss').dispatchEvent('click'),
+];
+const OTHER_FACE = { camera: { portrait: 1 } };
+
+/** A holiday is the whole company's, so one phone goes to it alone, offline. */
+const toNewroz: Step = phone => {
+  const time = instantInZone('2027-03-21', '10:00', TIMEZONE);
+  return phone.set({ clock: { time, setAt: Date.now(), rate: 0 } });
+};
+
 const refusal = (
   name: string,
   phone: PhoneOptions,
@@ -96,6 +114,19 @@ export const CLOCKING_VIEWS: View[] = [
     holder: onShift,
     steps: [...BREAK_OFFLINE, tap('common.done')],
   },
+  { name: 'today-holiday', steps: [goOffline, toNewroz] },
+  { name: 'today-on-leave', holder: { ...ON_LEAVE, portrait: 1 }, steps: [] },
+  {
+    name: 'today-not-enrolled',
+    holder: LOGINS.roza,
+    steps: [tap('common.close')],
+  },
+  {
+    name: 'today-rejected',
+    holder: worker(),
+    phone: OTHER_FACE,
+    steps: REJECTED_AFTER_SYNC,
+  },
   { name: 'today-forgotten', holder: LOGINS.omar, steps: [] },
   { name: 'forgotten-sheet', holder: LOGINS.omar, steps: [tap('tabs.out')] },
   { name: 'sync-clear', steps: [openSync(0)] },
@@ -103,6 +134,15 @@ export const CLOCKING_VIEWS: View[] = [
     name: 'sync-waiting',
     holder: onShift,
     steps: [...BREAK_OFFLINE, tap('common.done'), openSync(1)],
+  },
+  {
+    name: 'sync-failed',
+    holder: worker(),
+    phone: OTHER_FACE,
+    steps: [
+      ...REJECTED_AFTER_SYNC,
+      phone => phone.tap(phone.t('sync.badgeFailed', { number: 1 })),
+    ],
   },
   { name: 'punch', steps: [tap('punchKind.in')] },
   {
@@ -137,7 +177,7 @@ export const CLOCKING_VIEWS: View[] = [
     ...CLOCK_IN,
     see('refusal.no_clear_face.title'),
   ]),
-  refusal('other-face', { camera: { portrait: 1 } }, [
+  refusal('other-face', OTHER_FACE, [
     ...CLOCK_IN,
     see('refusal.face_mismatch.title'),
   ]),

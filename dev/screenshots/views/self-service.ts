@@ -17,6 +17,11 @@ const leaveUntil = (date: string) => [
 
 const REQUESTS = tap('today.tiles.Requests');
 const NEW_REQUEST = [REQUESTS, tap('requests.new')];
+const NEW_EXPENSE = [
+  ...NEW_REQUEST,
+  tap('requests.type'),
+  tap('requestType.expense'),
+];
 const APPROVALS = [tap('tabs.Team'), tap('team.approvals')];
 const SETTINGS = tap('settings.title');
 
@@ -67,6 +72,22 @@ export const SELF_SERVICE_VIEWS: View[] = [
   {
     name: 'new-request-invalid',
     steps: [...NEW_REQUEST, tap('requestForm.send')],
+  },
+  {
+    name: 'new-request-camera',
+    steps: [...NEW_EXPENSE, tap('attachment.add')],
+  },
+  {
+    name: 'new-request-receipt',
+    steps: [...NEW_EXPENSE, tap('attachment.add'), tap('camera.takePhoto')],
+  },
+  {
+    name: 'new-request-discard',
+    steps: [
+      ...NEW_REQUEST,
+      phone => phone.type(phone.t('requests.titleField'), 'Taxi'),
+      tap('common.close'),
+    ],
   },
   {
     name: 'payslips',
