@@ -39,6 +39,14 @@ export function memoryNotificationStore(
       return Boolean(notification);
     },
 
+    async markReadAbout(employeeId, refId, readAt) {
+      for (const notification of of(employeeId).filter(
+        row => row.refId === refId,
+      )) {
+        notification.readAt ??= readAt;
+      }
+    },
+
     async markAllRead(employeeId, readAt) {
       for (const notification of of(employeeId)) {
         notification.readAt ??= readAt;

@@ -11,6 +11,7 @@ import {
   type Decider,
 } from '../approvals/authority';
 import type { Outcome } from '../approvals/store';
+import { stopAskingDecider } from '../approvals/submission';
 import type { Stores } from '../database/database';
 import type { Employee } from '../employees/store';
 import { ApiError } from '../http/api-error';
@@ -52,7 +53,7 @@ export async function cancelLeaveRequest(
 ): Promise<LeaveRequest> {
   const request = await leaveVisibleTo(stores, employee, requestId);
   const outcome = outcomeOfCancelling(request, employee, now);
-  await stores.leave.close(request.id, outcome);
+  await close(stores, request, outcome);
   return ended(request, outcome);
 }
 
@@ -98,12 +99,17 @@ async function moveDays(stores: Stores, request: StoredLeave, sign: 1 | -1) {
   }
 }
 
+async function close(stores: Stores, request: StoredLeave, outcome: Outcome) {
+  await stores.leave.close(request.id, outcome);
+  await stopAskingDecider(stores, request, outcome);
+}
+
 async function closeAndTell(
   stores: Stores,
   request: StoredLeave,
   outcome: Outcome,
 ) {
-  await stores.leave.close(request.id, outcome);
+  await close(stores, request, outcome);
   await stores.notifications.add({
     employeeId: request.employeeId,
     refId: request.id,

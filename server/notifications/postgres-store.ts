@@ -15,6 +15,12 @@ export function postgresNotificationStore(sql: Sql): NotificationStore {
       ])
       .where('employee_id', '=', employeeId)
       .$castTo<StoredNotification>();
+  const reading = (employeeId: string, readAt: string) =>
+    sql
+      .updateTable('private.notifications')
+      .set({ read_at: readAt })
+      .where('employee_id', '=', employeeId)
+      .where('read_at', 'is', null);
 
   return {
     async add({ employeeId, refId, news, createdAt }) {
@@ -70,13 +76,12 @@ export function postgresNotificationStore(sql: Sql): NotificationStore {
       return numUpdatedRows > 0;
     },
 
+    async markReadAbout(employeeId, refId, readAt) {
+      await reading(employeeId, readAt).where('ref_id', '=', refId).execute();
+    },
+
     async markAllRead(employeeId, readAt) {
-      await sql
-        .updateTable('private.notifications')
-        .set({ read_at: readAt })
-        .where('employee_id', '=', employeeId)
-        .where('read_at', 'is', null)
-        .execute();
+      await reading(employeeId, readAt).execute();
     },
   };
 }

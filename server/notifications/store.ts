@@ -27,5 +27,10 @@ export interface NotificationStore {
   unreadCount(employeeId: string): Promise<number>;
   /** False when the employee has no such notification. */
   markRead(employeeId: string, id: string, readAt: string): Promise<boolean>;
+  markReadAbout(
+    employeeId: string,
+    refId: string,
+    readAt: string,
+  ): Promise<void>;
   markAllRead(employeeId: string, readAt: string): Promise<void>;
 }

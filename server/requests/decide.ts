@@ -9,6 +9,7 @@ import {
   type Decider,
 } from '../approvals/authority';
 import type { Outcome } from '../approvals/store';
+import { stopAskingDecider } from '../approvals/submission';
 import { settleCorrection } from '../corrections/service';
 import type { Stores } from '../database/database';
 import type { Employee } from '../employees/store';
@@ -64,10 +65,12 @@ export async function requestVisibleTo(
 
 async function close(
   stores: Stores,
-  { id: requestId, employeeId, correction }: GeneralRequest,
+  request: GeneralRequest,
   outcome: Outcome,
 ) {
+  const { id: requestId, employeeId, correction } = request;
   await stores.requests.close(requestId, outcome);
+  await stopAskingDecider(stores, request, outcome);
   if (correction) {
     const owner = (await stores.employees.byId(employeeId)) ?? noSuchRequest();
     await settleCorrection(stores, owner, { requestId, correction });

@@ -1,6 +1,7 @@
 import { listApprovals } from '@lerem/core/api/approvals';
 import { PAGE_SIZE } from '@lerem/core/api/fields';
-import { decideLeave } from '@lerem/core/api/leave';
+import { cancelLeave, decideLeave } from '@lerem/core/api/leave';
+import { listNotifications } from '@lerem/core/api/notifications';
 import { cancelRequest, decideRequest } from '@lerem/core/api/requests';
 import { DAY, MINUTE } from '@lerem/core/time/units';
 import { expect, it } from 'vitest';
@@ -32,6 +33,27 @@ describeContract('approvals', world => {
       decided: [],
     });
     expect(await me.refusal(listApprovals)).toBe('forbidden');
+  });
+
+  it('leaves unread only the news of requests that still wait', async () => {
+    const { me, manager, ask } = await hireTeam(world);
+    const waiting = await sendRequest(me);
+    await manager.call(
+      decideLeave,
+      deciding(await ask('2027-03-14'), 'approved'),
+    );
+    await manager.call(
+      decideRequest,
+      deciding(await sendRequest(me), 'rejected', 'No'),
+    );
+    await me.call(cancelLeave, about(await ask('2027-03-15')));
+    await me.call(cancelRequest, about(await sendRequest(me)));
+
+    const { notifications } = await manager.call(listNotifications);
+    expect(notifications).toHaveLength(5);
+    expect(notifications.filter(({ readAt }) => !readAt)).toMatchObject([
+      { refId: waiting.id },
+    ]);
   });
 
   it('keeps decisions in view for a month, the latest first', async () => {

@@ -56,6 +56,8 @@ journey('takes two approved days off the balance', async ({ company }) => {
   await theirs.tap('Approve');
   await theirs.tap('Approve request');
   await theirs.control('Team, 2 to approve').waitFor();
+  await theirs.tap('Today');
+  await theirs.control('Notifications, 2 unread').waitFor();
 
   await mine.see(/^18$/, 'Nothing pending', 'Approved');
 });

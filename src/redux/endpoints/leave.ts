@@ -60,7 +60,7 @@ export const leaveApi = api.injectEndpoints({
           body,
         }),
       ),
-      invalidatesTags: ['Leave', 'Approvals', 'Team'],
+      invalidatesTags: ['Leave', 'Approvals', 'Team', 'Notifications'],
     }),
   }),
 });

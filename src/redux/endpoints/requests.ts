@@ -54,7 +54,7 @@ export const requestsApi = api.injectEndpoints({
           body,
         }),
       ),
-      invalidatesTags: ['Requests', 'Approvals', 'Team'],
+      invalidatesTags: ['Requests', 'Approvals', 'Team', 'Notifications'],
     }),
   }),
 });
