@@ -34,6 +34,18 @@ describe('an employee’s status', () => {
     });
   });
 
+  it('is on shift again once the rejected in is proposed anew, after a break too', () => {
+    expect(
+      at(
+        '11:00',
+        punch('in', '08:00', REJECTED),
+        punch('break_start', '10:00'),
+        punch('break_end', '10:15'),
+        punch('in', '08:00', proposed('11:00', 'pending')),
+      ),
+    ).toMatchObject({ state: 'on_shift', since: baghdad('10:15') });
+  });
+
   it.each([
     ['out', 'off'],
     ['break_start', 'on_break'],

@@ -21,10 +21,13 @@ export function lookAhead(
       next++;
     }
     const punch = ordered[index] as Punch;
-    const isReplaced = (other: Punch | undefined) =>
-      !!other && punch.kind === 'in' && standsInFor(punch, other);
+    // A proposed `in` takes over the rejected one, and the breaks since.
+    const isTakenOver = (other: Punch | undefined) =>
+      !!other &&
+      punch.kind === 'in' &&
+      (isBreak(other) || standsInFor(punch, other));
     let at = next;
-    while (isUnsettled(at) || isReplaced(ordered[at])) {
+    while (isUnsettled(at) || isTakenOver(ordered[at])) {
       at++;
     }
     return ordered[at];
@@ -70,4 +73,8 @@ function standsInFor(neighbour: Punch | undefined, punch: Punch): boolean {
     neighbour.date === punch.date &&
     toMs(neighbour.proposal.proposedAt) >= toMs(punch.deviceTime)
   );
+}
+
+function isBreak({ kind }: Punch): boolean {
+  return kind === 'break_start' || kind === 'break_end';
 }
