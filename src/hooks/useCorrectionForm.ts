@@ -26,14 +26,21 @@ import type { DayToCorrect } from './useDayToCorrect';
 import { useNow } from './useNow';
 import { outcomeOf } from './useRemote';
 import { useSubmission } from './useSubmission';
+import { useSync } from './useSync';
 import { useToast } from './useToast';
 
 const resolver = zodResolver(requestForm.pick({ details: true }));
 const MOST_PUNCHES_IN_TITLE = 2;
 
-export function useCorrectionForm({ day, punches, suggestion }: DayToCorrect) {
+export function useCorrectionForm({
+  day,
+  punches,
+  suggestion,
+  punchId,
+}: DayToCorrect) {
   const { t } = useTranslation();
   const toast = useToast();
+  const sync = useSync();
   const now = useNow(MINUTE);
   const [initial] = useState(suggestion);
   const [draft, setDraft] = useState(initial);
@@ -45,7 +52,13 @@ export function useCorrectionForm({ day, punches, suggestion }: DayToCorrect) {
   const [create] = requestsApi.useSendRequestMutation();
   const { id, submission, send } = useSubmission<Omit<RequestForm, 'id'>>(
     'request',
-    sent => outcomeOf(create(sent)),
+    async sent => {
+      const failure = await outcomeOf(create(sent));
+      if (!failure) {
+        dismissFailures([punchId, ...(sent.correction?.setAside ?? [])]);
+      }
+      return failure;
+    },
   );
 
   const instants = draftInstants(draft, day, now);
@@ -57,6 +70,13 @@ export function useCorrectionForm({ day, punches, suggestion }: DayToCorrect) {
     proposedAt: toIso(now),
     status: 'approved',
   } as const;
+
+  /** The badge has no need to ask for a correction that was sent. */
+  function dismissFailures(corrected: (string | undefined)[]) {
+    sync.failed
+      .filter(({ punch }) => corrected.includes(punch.id))
+      .forEach(({ punch }) => sync.dismiss(punch.id));
+  }
 
   function faultOf(instant: string | null) {
     if (!instant) {

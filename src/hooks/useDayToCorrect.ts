@@ -21,6 +21,8 @@ export interface DayToCorrect {
   /** With those of the days around, which a correction can pair with. */
   punches: Punch[];
   suggestion: Draft;
+  /** The punch that the employee set out to correct. */
+  punchId?: string;
 }
 
 export function useDayToCorrect({
@@ -73,6 +75,12 @@ export function useDayToCorrect({
   }
   return {
     ...last,
-    data: { day, plan, punches: punchesOf(days), suggestion: suggest() },
+    data: {
+      day,
+      plan,
+      punches: punchesOf(days),
+      suggestion: suggest(),
+      punchId,
+    },
   };
 }
