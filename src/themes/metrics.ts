@@ -11,3 +11,6 @@ export const TAB_BAR_OVERHANG = 33;
 /** The most that text grows where its shape is fixed, as in a tab or a ring. */
 export const TIGHT_TEXT_SCALE = 1.2;
 export const MOTION_MS = 200;
+
+/** A phone narrower than this drops what it can do without. */
+export const USUAL_WIDTH = 375;

@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ShiftStatus } from '@lerem/core/attendance/status';
 import { Avatar } from '../../components/badges/Avatar';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useProfile } from '../../hooks/useProfile';
+import { useRightToLeft } from '../../hooks/useRightToLeft';
 import { useDevice } from '../../hooks/useRuntime';
 import { useTodayDate } from '../../hooks/useTodayDate';
 import { firstNameOf } from '../../i18n/names';
-import { TIGHT_TEXT_SCALE } from '../../themes/metrics';
+import { TIGHT_TEXT_SCALE, USUAL_WIDTH } from '../../themes/metrics';
 import { toneOf } from './status-look';
 
 /** The avatar, which opens Settings, with the date and the latest punch. */
@@ -21,6 +22,10 @@ export function Greeting({ status }: { status: ShiftStatus | undefined }) {
   const { clock } = useDevice();
   const { name } = useProfile();
   const date = useTodayDate();
+  const { width, fontScale } = useWindowDimensions();
+  // Arabic and Sorani have no short names for the weekdays.
+  const needed = useRightToLeft() ? USUAL_WIDTH : 300;
+  const isCramped = width < needed * Math.min(fontScale, TIGHT_TEXT_SCALE);
 
   function latest(): string {
     if (status?.state === 'on_shift') {
@@ -53,7 +58,7 @@ export function Greeting({ status }: { status: ShiftStatus | undefined }) {
           variant="heading"
           maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         >
-          {format.weekdayDate(date)}
+          {isCramped ? format.date(date) : format.weekdayDate(date)}
         </Text>
         <Text
           variant="small"

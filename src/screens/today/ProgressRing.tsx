@@ -5,8 +5,9 @@ import { Text } from '../../components/text/Text';
 import { useDayProgress } from '../../hooks/useDayProgress';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
+import { GAP } from '../../themes/metrics';
 import type { TodayView } from '../../types/attendance';
-import { toneOf } from './status-look';
+import { isForgotten, toneOf } from './status-look';
 
 const SIZE = 180;
 const STROKE = 11;
@@ -20,20 +21,32 @@ const CIRCLE = {
 const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;
 /** The ring grows with the text, until it fills the narrowest phone. */
 const MAX_SCALE = 1.5;
+/** It also takes up some of the room that a tall phone has to spare. */
+const TALL_PHONE = 800;
+const TALL_SCALE = 1.25;
 const TEN_HOURS = 600;
 
 export function ProgressRing({ today }: { today: TodayView }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
-  const size =
-    SIZE * Math.min(Math.max(useWindowDimensions().fontScale, 1), MAX_SCALE);
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height >= TALL_PHONE;
+  const scale = isTall ? TALL_SCALE : 1;
+  const size = SIZE * Math.min(scale * Math.max(fontScale, 1), MAX_SCALE);
   const { worked, due } = useDayProgress(today);
   const { state } = today.status;
   const tone = toneOf(today.status);
   const share = worked / Math.max(worked, due, 1);
   return (
-    <View accessible style={[styles.ring, { width: size, height: size }]}>
+    <View
+      accessible
+      style={[
+        styles.ring,
+        isTall && styles.roomy,
+        { width: size, height: size },
+      ]}
+    >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
           <Circle {...CIRCLE} stroke={colors.input} />
@@ -61,21 +74,28 @@ export function ProgressRing({ today }: { today: TodayView }) {
       </Text>
       <Text
         variant="display"
-        maxFontSizeMultiplier={MAX_SCALE}
-        style={worked >= TEN_HOURS && styles.longTotal}
+        maxFontSizeMultiplier={MAX_SCALE / scale}
+        style={{
+          fontSize: scale * (worked < TEN_HOURS ? 28 : 24),
+          lineHeight: scale * 44,
+        }}
       >
         {format.duration(worked)}
       </Text>
       <Text variant="small" tone="muted" maxFontSizeMultiplier={MAX_SCALE}>
         {due > 0
           ? t('today.of', { duration: format.shortDuration(due) })
-          : t('today.worked')}
+          : t(
+              isForgotten(today.status)
+                ? 'today.segment.unfinished'
+                : 'today.worked',
+            )}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  longTotal: { fontSize: 24 },
+  roomy: { marginVertical: GAP },
   ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
 });

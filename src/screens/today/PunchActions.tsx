@@ -2,6 +2,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Coffee from 'lucide-react-native/icons/coffee';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { PunchKind } from '@lerem/core/attendance/model';
 import type { ShiftStatus } from '@lerem/core/attendance/status';
 import { Button } from '../../components/buttons/Button';
@@ -9,6 +10,7 @@ import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { Notice } from '../../components/feedback/Notice';
 import { useProfile } from '../../hooks/useProfile';
 import { useStartPunch } from '../../hooks/useStartPunch';
+import { USUAL_WIDTH } from '../../themes/metrics';
 import { ForgottenClockOutSheet } from '../punch/ForgottenClockOutSheet';
 import { RejectedInNotice } from './RejectedInNotice';
 
@@ -17,6 +19,7 @@ export function PunchActions({ status }: { status: ShiftStatus }) {
   const { t } = useTranslation();
   const { faceEnrolled } = useProfile();
   const { start, forgottenSheet } = useStartPunch(status);
+  const isNarrow = useWindowDimensions().width < USUAL_WIDTH;
   const punch = (kind: PunchKind) => ({
     label: t(`punchKind.${kind}`),
     onPress: () => start(kind),
@@ -50,7 +53,11 @@ export function PunchActions({ status }: { status: ShiftStatus }) {
         {onBreak ? (
           <Button {...punch('break_end')} />
         ) : (
-          <Button {...punch('break_start')} variant="outline" icon={Coffee} />
+          <Button
+            {...punch('break_start')}
+            variant="outline"
+            icon={isNarrow ? undefined : Coffee}
+          />
         )}
         <Button {...punch('out')} variant={onBreak ? 'outline' : 'neutral'} />
       </ButtonRow>

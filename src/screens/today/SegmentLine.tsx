@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -16,7 +17,7 @@ const LOOKS = {
   open: { icon: CircleDot, tone: 'good' },
   unverified: { icon: Clock, tone: 'waiting' },
   awaiting_approval: { icon: Clock, tone: 'waiting' },
-  unfinished: { icon: Clock, tone: 'waiting' },
+  unfinished: { icon: CircleAlert, tone: 'waiting' },
   excluded: { icon: CircleX, tone: 'bad' },
 } as const;
 
@@ -71,6 +72,12 @@ function Minutes({ segment, day }: Props) {
 
 function shownStatus({ segment, day }: Props): keyof typeof LOOKS {
   const { status, inPunchId, outPunchId } = segment;
+  const startIsProposed = day.punches.some(
+    ({ id, proposal }) => id === inPunchId && proposal?.status === 'pending',
+  );
+  if (status === 'open' && startIsProposed) {
+    return 'awaiting_approval';
+  }
   const unverified = day.punches.some(
     ({ id, faceStatus, proposal }) =>
       (id === inPunchId || id === outPunchId) &&

@@ -13,6 +13,7 @@ import { Emblem } from '../../components/icons/Emblem';
 import { Row } from '../../components/rows/Row';
 import { Sheet } from '../../components/sheets/Sheet';
 import { Text } from '../../components/text/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import { useOnline } from '../../hooks/useOnline';
 import { useSync } from '../../hooks/useSync';
@@ -28,6 +29,8 @@ export function SyncSheet({ onClose }: { onClose(): void }) {
   const online = useOnline();
   const sync = useSync();
   const summary = summaryOf(sync);
+  const title = t(`sync.${summary}.title`);
+  useAnnouncement(title);
 
   function correct({ id, date }: Punch) {
     onClose();
@@ -48,7 +51,7 @@ export function SyncSheet({ onClose }: { onClose(): void }) {
       visible
       onClose={onClose}
       picture={summary === 'clear' && <Emblem icon={CloudCheck} tone="good" />}
-      title={t(`sync.${summary}.title`)}
+      title={title}
       body={t(`sync.${summary}.body`)}
     >
       <View style={styles.items}>
@@ -102,12 +105,16 @@ export function SyncSheet({ onClose }: { onClose(): void }) {
           {delay()}
         </Text>
       ) : null}
-      <Button
-        icon={RefreshCw}
-        label={t('sync.now')}
-        busy={sync.syncing}
-        onPress={sync.syncNow}
-      />
+      {summary === 'waiting' ? (
+        <Button
+          icon={RefreshCw}
+          label={t('sync.now')}
+          busy={sync.syncing}
+          onPress={sync.syncNow}
+        />
+      ) : (
+        <Button variant="outline" label={t('common.done')} onPress={onClose} />
+      )}
     </Sheet>
   );
 }
@@ -127,5 +134,6 @@ const styles = StyleSheet.create({
     columnGap: 24,
     marginTop: -12,
     paddingStart: 46,
+    paddingEnd: CARD_PADDING,
   },
 });

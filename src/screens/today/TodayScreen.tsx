@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { LastUpdated } from '../../components/feedback/LastUpdated';
 import { Unloaded } from '../../components/feedback/Unloaded';
 import { Page } from '../../components/layout/Page';
@@ -50,9 +51,15 @@ export function TodayScreen() {
           <Unloaded remote={remote} />
         )}
         <Tiles />
-        {today && today.status.state !== 'off' && <ForgotLink />}
-        {today && <LastUpdated remote={remote} />}
+        {today && (
+          <View style={styles.foot}>
+            {today.status.state !== 'off' && <ForgotLink />}
+            <LastUpdated remote={remote} />
+          </View>
+        )}
       </Page>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ foot: { marginTop: 'auto' } });
