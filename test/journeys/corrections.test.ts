@@ -46,7 +46,7 @@ journey.for(LANGUAGES)(
     await theirs.page
       .getByRole('tab', { name: new RegExp(`^${t('team.approvals')}`) })
       .click();
-    await theirs.tap(t('requestStatus.pending'));
+    await theirs.tap(shilan.name);
     await seeSide(theirs, 'ifApproved', 240);
     const disputed = await photo(theirs, t('punchKind.in'));
     expect(disputed).toMatch(/^data:image/);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Approval } from '@lerem/core/api/approvals';
+import { useProfile } from '../../hooks/useProfile';
 import { useRequestWording } from '../../hooks/useRequestWording';
 import { GAP } from '../../themes/metrics';
 import { Chip } from '../badges/Chip';
@@ -28,6 +29,9 @@ export function RequestCard({ request, opens }: Props) {
   const { title, detail } = useRequestWording(request);
   const { id, kind, status } = request;
   const look = STATUS_LOOK[status];
+  const isOwn = useProfile().id === request.employeeId;
+  // All that waits for a manager is pending, so the chip would only take room.
+  const showsStatus = isOwn || status !== 'pending';
   const open = () => navigation.navigate(DETAIL_SCREENS[kind], { id });
 
   return (
@@ -36,7 +40,7 @@ export function RequestCard({ request, opens }: Props) {
       onPress={opens ? open : undefined}
       style={styles.card}
     >
-      <Requester request={request} />
+      {!isOwn && <Requester request={request} />}
       <View style={styles.line}>
         <View style={styles.words}>
           <Text variant="label">{title}</Text>
@@ -44,7 +48,7 @@ export function RequestCard({ request, opens }: Props) {
             {detail}
           </Text>
         </View>
-        <Chip {...look} label={t(`requestStatus.${status}`)} />
+        {showsStatus && <Chip {...look} label={t(`requestStatus.${status}`)} />}
       </View>
     </StatusCard>
   );

@@ -1,20 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import type { Decidable } from '@lerem/core/api/decisions';
 import { useFormat } from '../../hooks/useFormat';
-import { useProfile } from '../../hooks/useProfile';
 import { useDevice } from '../../hooks/useRuntime';
 import { GAP } from '../../themes/metrics';
 import { Avatar } from '../badges/Avatar';
 import { Text } from '../text/Text';
 
-/** Who asked, and how long ago. On one's own request it draws nothing. */
+/** Who asked, and how long ago. */
 export function Requester({ request }: { request: Decidable }) {
   const format = useFormat();
   const { clock } = useDevice();
-  const { id } = useProfile();
-  if (request.employeeId === id) {
-    return null;
-  }
   return (
     <View style={styles.row}>
       <Avatar name={request.employeeName} size={36} />
