@@ -64,3 +64,6 @@ export const THEMES: Record<'dark' | 'light', Theme> = {
   dark: { dark: true, colors: darkColors, fonts },
   light: { dark: false, colors: lightColors, fonts },
 };
+
+/** For bars, dots, rings and pins, which stay bright where text must darken. */
+export const fillOf = (tone: Tone): string => darkColors[tone];

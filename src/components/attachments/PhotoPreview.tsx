@@ -8,7 +8,7 @@ import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
 import { PhotoViewer } from './PhotoViewer';
 
-/** A strip of a photo, which opens it whole. */
+/** A small photo, which opens large. It is not cropped, since a total is at a receipt's foot. */
 export function PhotoPreview({ uri }: { uri: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -18,9 +18,9 @@ export function PhotoPreview({ uri }: { uri: string }) {
       <Touchable
         aria-label={t('attachment.open')}
         onPress={() => setOpen(true)}
-        style={[styles.frame, { borderColor: colors.border }]}
+        style={[styles.frame, { backgroundColor: colors.card }]}
       >
-        <Image source={{ uri }} style={styles.photo} />
+        <Image source={{ uri }} resizeMode="contain" style={styles.photo} />
         <View style={[styles.badge, { backgroundColor: colors.background }]}>
           <Icon icon={Maximize} size={16} />
         </View>
@@ -33,10 +33,9 @@ export function PhotoPreview({ uri }: { uri: string }) {
 const styles = StyleSheet.create({
   frame: {
     borderRadius: CARD_RADIUS,
-    borderWidth: StyleSheet.hairlineWidth,
     overflow: 'hidden',
   },
-  photo: { height: 160 },
+  photo: { height: 200 },
   badge: {
     position: 'absolute',
     bottom: GAP,

@@ -78,6 +78,11 @@ export function PhotoViewer({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  bar: { flexDirection: 'row', justifyContent: 'space-between', padding: 5 },
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: 5,
+    paddingVertical: 8,
+  },
   centered: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { initialsOf } from '../../i18n/names';
-import type { Tone } from '../../themes/themes';
+import { fillOf, type Tone } from '../../themes/themes';
 import { Text } from '../text/Text';
 
 interface Props {
@@ -34,7 +34,7 @@ export function Avatar({ name, size = 40, presence }: Props) {
           style={[
             styles.dot,
             {
-              backgroundColor: colors[presence],
+              backgroundColor: fillOf(presence),
               borderColor: colors.background,
             },
           ]}

@@ -18,6 +18,7 @@ export function CountBadge({ count }: { count: number }) {
         centered
         numberOfLines={1}
         maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={styles.digits}
       >
         {count}
       </Text>
@@ -27,4 +28,6 @@ export function CountBadge({ count }: { count: number }) {
 
 const styles = StyleSheet.create({
   badge: { minWidth: 19, paddingHorizontal: 5, borderRadius: 12 },
+  // Digits need none of the leading that Arabic script does.
+  digits: { lineHeight: 18 },
 });

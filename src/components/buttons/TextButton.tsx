@@ -25,4 +25,6 @@ export function TextButton({ label, onPress, tone = 'good', disabled }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ button: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  button: { maxWidth: '100%', justifyContent: 'center' },
+});

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../hooks/useTheme';
 import { CARD_PADDING } from '../../themes/metrics';
-import type { Tone } from '../../themes/themes';
+import { fillOf, type Tone } from '../../themes/themes';
 import { Card, type CardProps } from './Card';
 
 const BAR_WIDTH = 5;
@@ -13,11 +12,9 @@ export function StatusCard({
   children,
   ...props
 }: CardProps & { tone: Tone }) {
-  const { colors } = useTheme();
-  const backgroundColor = tone === 'good' ? colors.primary : colors[tone];
   return (
     <Card {...props} style={[styles.card, style]}>
-      <View style={[styles.bar, { backgroundColor }]} />
+      <View style={[styles.bar, { backgroundColor: fillOf(tone) }]} />
       {children}
     </Card>
   );

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Weight } from '../../themes/typography';
 import { Text } from '../text/Text';
+
+const NARROWEST_WORDS = 115;
 
 interface Props {
   total?: string;
@@ -9,11 +11,12 @@ interface Props {
   children: ReactNode;
 }
 
-/** Lines of words with a total at their end, or under them when the text is large. */
+/** Lines of words with a total at their end, or under them when it would squeeze them. */
 export function WithTotal({ total, weight = 'medium', children }: Props) {
+  const flexBasis = NARROWEST_WORDS * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      <View style={styles.words}>{children}</View>
+      <View style={[styles.words, { flexBasis }]}>{children}</View>
       {total ? <Text weight={weight}>{total}</Text> : null}
     </View>
   );
@@ -28,5 +31,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 8,
   },
-  words: { flexGrow: 1, flexBasis: '50%' },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,15 +5,20 @@ import { useDevice } from '../../hooks/useRuntime';
 import type { Remote } from '../../types/remote';
 import { Text } from '../text/Text';
 
+/** Data that could not be refreshed is labelled at its head, where that is seen. */
+export function isStale({ offline, failure }: Remote<unknown>): boolean {
+  return offline || failure !== null;
+}
+
 /** Says how old the data on show is, and why it is no newer. */
 export function LastUpdated({ remote }: { remote: Remote<unknown> }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { clock } = useDevice();
-  const { updatedAt, offline, failure } = remote;
+  const { updatedAt, offline } = remote;
   return (
     <View style={styles.line}>
-      {offline || failure ? (
+      {isStale(remote) ? (
         <Text variant="caption" weight="medium" tone="waiting" centered>
           {t(offline ? 'common.offline' : 'common.refreshFailed')}
         </Text>

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { failureMessage } from '../../i18n/messages';
 import type { Remote } from '../../types/remote';
 import { Button } from '../buttons/Button';
@@ -9,37 +11,31 @@ import { Skeleton } from './Skeleton';
 
 /** Stands in for data that the phone does not have: loading, offline or failed. */
 export function Unloaded({ remote }: { remote: Remote<unknown> }) {
-  const { t } = useTranslation();
-  const retry = (
-    <Button
-      variant="outline"
-      label={t('common.retry')}
-      busy={remote.refreshing}
-      onPress={remote.refresh}
-    />
+  return remote.offline || remote.failure ? (
+    <Unavailable remote={remote} />
+  ) : (
+    <Skeleton />
   );
-  if (remote.offline) {
-    return (
-      <Message
-        icon={CloudOff}
-        title={t('common.offline')}
-        body={t('common.offlineHelp')}
-      >
-        {retry}
-      </Message>
-    );
-  }
-  if (remote.failure) {
-    return (
-      <Message
-        icon={TriangleAlert}
-        tone="bad"
-        title={t('common.loadFailed')}
-        body={failureMessage(remote.failure)}
-      >
-        {retry}
-      </Message>
-    );
-  }
-  return <Skeleton />;
+}
+
+function Unavailable({ remote }: { remote: Remote<unknown> }) {
+  const { t } = useTranslation();
+  const failure = remote.offline ? null : remote.failure;
+  const title = t(failure ? 'common.loadFailed' : 'common.offline');
+  useAnnouncement(useIsFocused() ? title : undefined);
+  return (
+    <Message
+      icon={failure ? TriangleAlert : CloudOff}
+      tone={failure ? 'bad' : 'muted'}
+      title={title}
+      body={failure ? failureMessage(failure) : t('common.offlineHelp')}
+    >
+      <Button
+        variant="outline"
+        label={t('common.retry')}
+        busy={remote.refreshing}
+        onPress={remote.refresh}
+      />
+    </Message>
+  );
 }

@@ -38,6 +38,8 @@ function ThemedInput({
         )}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
           selectionColor={colors.primary}
           keyboardAppearance={dark ? 'dark' : 'light'}

@@ -28,6 +28,7 @@ export function PickerField({
     <Field {...field}>
       <Touchable
         aria-label={`${field.label}: ${shown}`}
+        accessibilityHint={field.error ?? field.hint}
         onPress={() => {
           Keyboard.dismiss();
           onPress();

@@ -11,7 +11,7 @@ export function fieldBox(
   colors: Colors,
   state: { error?: string; focused?: boolean },
 ): ViewStyle {
-  const calmEdge = state.focused ? colors.good : colors.raised;
+  const calmEdge = state.focused ? colors.good : colors.border;
   return {
     flexDirection: 'row',
     alignItems: 'center',

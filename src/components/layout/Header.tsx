@@ -62,7 +62,7 @@ export function Header({
           <Text
             variant="small"
             tone="muted"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={1.4}
           >
             {subtitle}

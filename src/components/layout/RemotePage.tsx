@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Remote } from '../../types/remote';
-import { LastUpdated } from '../feedback/LastUpdated';
+import { isStale, LastUpdated } from '../feedback/LastUpdated';
 import { Unloaded } from '../feedback/Unloaded';
 import { Page } from './Page';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -15,6 +15,7 @@ interface Props<Data> {
 /** A page of server data, with its loading, error and offline states. */
 export function RemotePage<Data>({ remote, header, children }: Props<Data>) {
   const { data } = remote;
+  const stale = isStale(remote);
   return (
     <Page refreshControl={usePullToRefresh(remote)}>
       {header}
@@ -22,8 +23,9 @@ export function RemotePage<Data>({ remote, header, children }: Props<Data>) {
         <Unloaded remote={remote} />
       ) : (
         <>
+          {stale && <LastUpdated remote={remote} />}
           {children(data)}
-          <LastUpdated remote={remote} />
+          {!stale && <LastUpdated remote={remote} />}
         </>
       )}
     </Page>

@@ -35,7 +35,12 @@ export function Screen({ children, footer, title, ...header }: Props) {
         <View style={styles.screen}>{children}</View>
       </CoveredHeightContext>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: GUTTER + covered }]}>
+        <View
+          style={[
+            styles.footer,
+            { borderColor: colors.border, paddingBottom: GAP + covered },
+          ]}
+        >
           {footer}
         </View>
       ) : null}
@@ -45,5 +50,10 @@ export function Screen({ children, footer, title, ...header }: Props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  footer: { gap: GAP, paddingHorizontal: GUTTER, paddingTop: GAP },
+  footer: {
+    gap: GAP,
+    paddingHorizontal: GUTTER,
+    paddingTop: GAP,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
 });

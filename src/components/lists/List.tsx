@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '../../themes/metrics';
 import type { Remote } from '../../types/remote';
-import { LastUpdated } from '../feedback/LastUpdated';
+import { isStale, LastUpdated } from '../feedback/LastUpdated';
 import { Unloaded } from '../feedback/Unloaded';
 import { useContentPadding } from '../layout/useContentPadding';
 import { usePullToRefresh } from '../layout/usePullToRefresh';
@@ -35,6 +35,7 @@ export function List<Item>({
   onEndReached,
 }: Props<Item>) {
   const loaded = remote.data !== undefined && remote.data !== null;
+  const stale = loaded && isStale(remote);
   return (
     <FlashList
       data={items}
@@ -44,14 +45,19 @@ export function List<Item>({
         <View style={styles.block}>{renderItem(item)}</View>
       )}
       ListHeaderComponent={
-        header ? <View style={styles.block}>{header}</View> : null
+        header || stale ? (
+          <View style={styles.block}>
+            {stale && <LastUpdated remote={remote} />}
+            {header}
+          </View>
+        ) : null
       }
       ListEmptyComponent={loaded ? empty : <Unloaded remote={remote} />}
       ListFooterComponent={
         loaded ? (
           <View style={styles.block}>
             {footer}
-            <LastUpdated remote={remote} />
+            {!stale && <LastUpdated remote={remote} />}
           </View>
         ) : null
       }
@@ -59,11 +65,14 @@ export function List<Item>({
       // A new first row must come into view, not hide above the old one.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={usePullToRefresh(remote)}
-      contentContainerStyle={useContentPadding()}
+      contentContainerStyle={[styles.content, useContentPadding()]}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
     />
   );
 }
 
-const styles = StyleSheet.create({ block: { gap: GAP, paddingBottom: GAP } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  block: { gap: GAP, paddingBottom: GAP },
+});

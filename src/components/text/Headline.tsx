@@ -5,7 +5,13 @@ import { Text } from './Text';
 export function Headline({ title, body }: { title: string; body?: string }) {
   return (
     <View style={styles.headline}>
-      <Text role="heading" aria-level={2} variant="title" centered>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="title"
+        centered
+        maxFontSizeMultiplier={1.6}
+      >
         {title}
       </Text>
       {body ? (

@@ -45,7 +45,7 @@ export function CodeBoxes({ ref, onChange, onFilled }: Props) {
         pinCodeContainerStyle: {
           ...styles.box,
           backgroundColor: colors.input,
-          borderColor: colors.raised,
+          borderColor: colors.border,
         },
         pinCodeTextStyle: {
           ...typeStyle('title', 'latin'),

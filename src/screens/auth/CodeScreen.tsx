@@ -86,6 +86,6 @@ const styles = StyleSheet.create({
     columnGap: 10,
     marginBottom: -8,
   },
-  email: { flexShrink: 1, writingDirection: 'ltr' },
+  email: { maxWidth: '100%', writingDirection: 'ltr' },
   code: { gap: 6 },
 });

@@ -20,7 +20,7 @@ export function Entrance({ children }: { children: ReactNode }) {
           {!typing && (
             <>
               <Mark size={82} />
-              <Text role="heading" variant="display">
+              <Text role="heading" variant="display" maxFontSizeMultiplier={1}>
                 {t('common.appName')}
               </Text>
             </>

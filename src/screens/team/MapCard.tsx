@@ -10,7 +10,7 @@ import { useRightToLeft } from '../../hooks/useRightToLeft';
 import { joinInOrder } from '../../i18n/bidi';
 import { firstNameOf } from '../../i18n/names';
 import { CARD_RADIUS } from '../../themes/metrics';
-import { THEMES } from '../../themes/themes';
+import { fillOf } from '../../themes/themes';
 import type { MapPin, TeamMapProps } from '../../types/device';
 
 interface Props extends Pick<TeamMapProps, 'sites' | 'onPinPress'> {
@@ -71,8 +71,7 @@ export function MapCard({ members, located, sites, now, onPinPress }: Props) {
             ' · ',
             rightToLeft,
           ),
-          // A pin's words are black, so it needs the light fills in either theme.
-          color: THEMES.dark.colors[onBreak ? 'muted' : workTone],
+          color: fillOf(onBreak ? 'muted' : workTone),
         },
       ];
     },
