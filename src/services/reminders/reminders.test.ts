@@ -56,6 +56,6 @@ describeOn('memory', 'reminders', world => {
     await phone.punch('in');
     phone.app.store.dispatch(preferred({ reminders: false, language: 'ar' }));
     await phone.settle();
-    expect(scheduled()).toEqual(['00:00 هل نسيت تسجيل الخروج؟']);
+    expect(scheduled()).toEqual(['00:00 هل نسيت بصمة الخروج؟']);
   });
 });
