@@ -2,10 +2,14 @@ import { locationPoint, type LocationPoint } from '@lerem/core/api/attendance';
 import { holds, privateStretches } from '@lerem/core/attendance/timeline';
 import { isInFuture } from '@lerem/core/attendance/trust';
 import { toIso, toMs } from '@lerem/core/time/units';
+import { z } from 'zod';
 import { periodOf } from '../attendance/revise';
 import type { Stores } from '../database/database';
 import type { Employee } from '../employees/store';
 import { oldestKept } from './retention';
+
+/** A call brings up to a thousand. */
+const compiledPoint = z.compile(locationPoint);
 
 const UTC_TO_THE_MILLISECOND = /\.\d{3}Z$/;
 
@@ -20,7 +24,7 @@ export async function syncPoints(
   now: number,
 ): Promise<{ stored: number; discarded: number }> {
   const timely = items
-    .flatMap(item => locationPoint.safeParse(item).data ?? [])
+    .flatMap(item => compiledPoint.safeParse(item).data ?? [])
     .map(point => ({ point, time: toMs(point.recordedAt) }))
     .filter(({ time }) => time >= oldestKept(now) && !isInFuture(time, now));
   if (timely.length === 0) {
