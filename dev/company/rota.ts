@@ -8,7 +8,7 @@ import { HOUR, toMs } from '@lerem/core/time/units';
 import { dateInZone, instantInZone, timeInZone } from '@lerem/core/time/zones';
 import { calendarOf, periodOf, todayOf, type Demo, type Member } from './demo';
 import type { NewShift } from './hr-console';
-import type { Colleague, Login } from './people';
+import { LOGINS, type Colleague, type Login } from './people';
 import { TIMEZONE } from './places';
 
 type Slot = Pick<NewShift, 'date' | 'startTime' | 'endTime'>;
@@ -37,11 +37,15 @@ export async function extendRota(demo: Demo, member: Member): Promise<void> {
   );
 }
 
-function officeSlots(demo: Demo, { hours, pay }: Login): Slot[] {
-  const period = periodOf(demo);
-  const from = pay === null ? addDays(todayOf(demo), 1) : period.from;
+function officeSlots(demo: Demo, login: Login): Slot[] {
+  const { hours, pay } = login;
+  const [period, today] = [periodOf(demo), todayOf(demo)];
+  const from = pay === null ? addDays(today, 1) : period.from;
+  // The first phone on the page shows its split shift at a weekend too.
+  const isExtraDay = (date: string) =>
+    login === LOGINS.shilan && date === today;
   return datesIn({ ...period, from })
-    .filter(isWeekday)
+    .filter(date => isWeekday(date) || isExtraDay(date))
     .flatMap(date =>
       hours.map(([startTime, endTime]) => ({ date, startTime, endTime })),
     );

@@ -46,7 +46,7 @@ export async function startRealServer(
     now: Date.now,
     openedAt: Date.now(),
   };
-  const isNew = await seedOnce(pool, () => seedCompany(demo)).finally(
+  const isNew = await seedOnce(pool, () => seedAloud(demo)).finally(
     faceMatcher.close,
   );
   if (!isNew) {
@@ -66,7 +66,7 @@ export async function startFakeServer(env: ServerEnv): Promise<DemoServer> {
     settings: readAppSettings(env),
   };
   const demo: Demo = { ...deps, hr, openedAt: Date.now() };
-  await seedCompany(demo);
+  await seedAloud(demo);
 
   const app = await buildApp(deps, log);
   await app.listen({ host: env.HOST, port: Number(env.PORT) });
@@ -78,4 +78,9 @@ export async function startFakeServer(env: ServerEnv): Promise<DemoServer> {
     stop: () =>
       Promise.all([app.close(), stopJobs()]).then(deps.faceMatcher.close),
   };
+}
+
+function seedAloud(demo: Demo): Promise<void> {
+  console.log('Setting up the demo company and two months of its work…');
+  return seedCompany(demo);
 }

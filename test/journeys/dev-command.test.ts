@@ -115,7 +115,7 @@ describe('npm run dev', () => {
         await dev.ready(),
       );
       expect(dev.output()).toMatch(
-        /^DATABASE_URL is not set.* fake server.*\nThe API is at http:\/\/127\.0\.0\.1:\d+\nLerem is ready at \S+\n$/,
+        /^DATABASE_URL is not set.* fake server.*\nSetting up the demo company.*\nThe API is at http:\/\/127\.0\.0\.1:\d+\nLerem is ready at \S+\n$/,
       );
       await page.getByText('The in-memory fake server').waitFor();
 

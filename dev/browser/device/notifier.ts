@@ -48,7 +48,8 @@ export function deliverScheduledNotices() {
 
 function show(notice: LocalNotice) {
   const { scheduled, shown } = without(notice.id);
-  system.update({ scheduled, shown: [...shown, notice] });
+  const blocked = surroundings.get().permissions.notifications === 'blocked';
+  system.update({ scheduled, shown: blocked ? shown : [...shown, notice] });
 }
 
 function without(id: string) {

@@ -12,6 +12,9 @@ export function People({ people, holder, onChoose }: PeopleProps) {
   return (
     <section>
       <h2>Whose phone</h2>
+      <small>
+        Each stays signed in. Only the one on show runs and shares its location.
+      </small>
       <div className="people">
         {people.map(person => (
           <button

@@ -142,10 +142,10 @@ section {
     object-fit: cover;
     object-position: 50% 25%;
   }
-  small {
-    color: #4c555c;
-    font-size: 12px;
-  }
+}
+small {
+  color: #4c555c;
+  font-size: 12px;
 }
 
 .choices {
