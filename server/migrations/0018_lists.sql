@@ -9,9 +9,10 @@ select e.name as employee, e.email, t.name as leave_type, b.year, b.entitled_day
     where (r.employee_id, r.leave_type_id, r.status) = (e.id, t.id, 'pending') and extract(year from charged) = b.year
   ) as pending_days,
   b.entitled_days - b.used_days as remaining_days,
-  b.employee_id, e.manager_id, b.leave_type_id
-from leave_balances b
-join employees e on e.id = b.employee_id
+  e.id as employee_id, e.manager_id, b.leave_type_id
+from employees e
+-- The order keeps this a look-up, where a plain join would read everyone's.
+cross join lateral (select * from leave_balances where employee_id = e.id order by leave_type_id, year) b
 join private.named_leave_types t on t.id = b.leave_type_id;
 
 create view request_log as
@@ -45,7 +46,7 @@ create view waiting_requests as
 select request_id, employee, email, kind, summary, details, decider, has_photo, created_at, employee_id, manager_id
 from request_log where status = 'pending';
 
-create view request_photos as
+create view request_photos with (security_barrier) as
 select r.id as request_id, a.photo
 from (select id, attachment_id from leave_requests union all select id, attachment_id from general_requests) r
 join private.attachments a on a.id = r.attachment_id;
@@ -115,7 +116,7 @@ lateral (
 lateral (select * from punch_log where punch_id = doubt.punch_id offset 0) p
 where p.settled is null;
 
-create view punch_photos as
+create view punch_photos with (security_barrier) as
 select p.id as punch_id, taken.photo, reference.photo as reference_photo
 from punches p
 join private.punch_photos taken on (taken.employee_id, taken.punch_id) = (p.employee_id, p.id)

@@ -149,6 +149,18 @@ describe('the hr role', () => {
     ).toEqual([]);
   });
 
+  it('cannot reach the photo of a punch that is not in doubt', async () => {
+    await hr.owner.query(`
+      insert into private.punch_photos (employee_id, punch_id, photo, created_at)
+      select employee_id, id, 'face', now() from punches`);
+    const { stdout } = await hr.psql(`
+      create function pg_temp.peek(photo bytea) returns boolean language plpgsql cost 0.0001
+      as $$ begin raise exception 'saw %', photo; end $$;
+      set enable_nestloop = off; set enable_hashjoin = off;
+      select count(*) from punch_photos where pg_temp.peek(photo);`);
+    expect(stdout).toMatch(/^ +0$/m);
+  });
+
   it('is offered only time zones that the server knows', async () => {
     await expect
       .poll(() =>
