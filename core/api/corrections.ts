@@ -11,6 +11,8 @@ export const correction = z.object({
     .max(MAX_CORRECTED_PUNCHES)
     .default([]),
   setAside: z.array(id).max(MAX_CORRECTED_PUNCHES).default([]),
+  /** An attempt that the face check refused, and whose photo the decider may see. */
+  refusedPunchId: id.optional(),
 });
 export type Correction = z.infer<typeof correction>;
 
@@ -18,7 +20,7 @@ const requestEvidence = z.object({
   /** The days that a correction touches, without it and with it approved. */
   before: z.array(day),
   after: z.array(day),
-  /** Photos of the rejected punches that it disputes. */
+  /** Photos of the rejected punches, and the refused attempt, that it disputes. */
   photos: z.array(z.object({ punchId: id, photo: photoDataUri })),
   /** Beside disputed photos; or the new one, once a re-enrolment is used. */
   reference: photoDataUri.nullable(),

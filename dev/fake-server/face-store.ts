@@ -24,20 +24,20 @@ export function memoryFaceStore(memory: Memory): FaceStore {
   async function isUnderReview(employeeId: string, punchId: string) {
     const { attendance, requests } = memory.stores;
     const [stored] = await attendance.punches([punchId]);
-    if (stored?.employeeId !== employeeId) {
-      return false;
+    const own = await requests.listOf(employeeId, undefined, Infinity);
+    const isDisputed = own.some(
+      ({ status, correction }) =>
+        status === 'pending' &&
+        (correction?.setAside.includes(punchId) ||
+          correction?.refusedPunchId === punchId),
+    );
+    if (isDisputed || stored?.employeeId !== employeeId) {
+      return isDisputed;
     }
     const { flags, faceStatus, placeFault, review, withdrawn } = stored.punch;
     const inDoubt =
       flags.length > 0 || faceStatus === 'rejected' || placeFault !== null;
-    const own = await requests.listOf(employeeId, undefined, Infinity);
-    return (
-      (inDoubt && !review && !withdrawn) ||
-      own.some(
-        ({ status, correction }) =>
-          status === 'pending' && correction?.setAside.includes(punchId),
-      )
-    );
+    return inDoubt && !review && !withdrawn;
   }
 
   return {

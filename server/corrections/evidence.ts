@@ -47,9 +47,11 @@ async function correctionEvidence(
   const disputed = before
     .flatMap(day => day.punches)
     .filter(punch => disputes(correction, punch))
-    .slice(0, MAX_CORRECTED_PUNCHES);
+    .slice(0, MAX_CORRECTED_PUNCHES)
+    .map(punch => punch.id)
+    .concat(correction.refusedPunchId ?? []);
   const photos: RequestEvidence['photos'] = [];
-  for (const { id: punchId } of disputed) {
+  for (const punchId of new Set(disputed)) {
     const photo = await stores.faces.punchPhoto(employeeId, punchId);
     if (photo) {
       photos.push({ punchId, photo: toDataUri(photo) });

@@ -194,7 +194,8 @@ export function postgresFaceStore(sql: Sql): FaceStore {
               select from general_requests request
               where request.employee_id = photo.employee_id
                 and request.status = 'pending'
-                and request.correction -> 'setAside' ? photo.punch_id::text
+                and (request.correction -> 'setAside' ? photo.punch_id::text
+                  or request.correction ->> 'refusedPunchId' = photo.punch_id::text)
             )
           order by photo.created_at
           limit ${limit}

@@ -37,6 +37,7 @@ export function useCorrectionForm({
   punches,
   suggestion,
   punchId,
+  refusedPunchId,
 }: DayToCorrect) {
   const { t } = useTranslation();
   const toast = useToast();
@@ -150,7 +151,7 @@ export function useCorrectionForm({
             title: titleOf(correction),
             details,
             forDate: day.date,
-            correction,
+            correction: { ...correction, refusedPunchId },
           });
     }),
   };

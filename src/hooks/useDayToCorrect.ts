@@ -23,12 +23,14 @@ export interface DayToCorrect {
   suggestion: Draft;
   /** The punch that the employee set out to correct. */
   punchId?: string;
+  refusedPunchId?: string;
 }
 
 export function useDayToCorrect({
   date,
   add,
   punchId,
+  refusedPunchId,
 }: StackParams['Correction']): Remote<DayToCorrect> {
   const { clock } = useDevice();
   const { timezone } = useProfile();
@@ -81,6 +83,7 @@ export function useDayToCorrect({
       punches: punchesOf(days),
       suggestion: suggest(),
       punchId,
+      refusedPunchId,
     },
   };
 }

@@ -35,6 +35,7 @@ export type StackParams = {
   Correction: {
     date: string;
     add?: { kind: PunchKind; time: string };
+    refusedPunchId?: string;
     punchId?: string;
   };
   Sharing: { date: string };

@@ -11,8 +11,8 @@ export type PunchRefusal =
   | { reason: 'no_site' }
   | { reason: 'clock_wrong'; minutesOff: number }
   | { reason: 'camera_failed' }
-  | { reason: 'no_clear_face' }
-  | { reason: 'face_mismatch' }
+  /** The server keeps the photo that it judged under `punchId`. */
+  | { reason: 'no_clear_face' | 'face_mismatch'; punchId?: string }
   | { reason: 'not_enrolled' }
   | { reason: 'storage_full' }
   /** A fresh install that has not yet heard from the server. */

@@ -140,6 +140,29 @@ journey(
 );
 
 journey(
+  'shows the manager the photo of a refused attempt that the employee disputes',
+  async ({ company }) => {
+    const { dara, shilan } = await hirePair(company);
+    const mine = await company.open(shilan, { camera: { portrait: 5 } });
+    await mine.tap(mine.t('punchKind.in'));
+    await mine.tap(mine.t('camera.takePhoto'));
+    await mine.tap(mine.t('refusal.askManager'));
+    await mine.tap(mine.t('forgotten.send'));
+    await mine.see(mine.t('shiftState.on_shift'));
+
+    const theirs = await company.open(dara);
+    await theirs.tap('Team');
+    await theirs.tap('Approvals');
+    await theirs.tap(shilan.name);
+    const refused = await photo(theirs, theirs.t('punchKind.in'));
+    expect(refused).toMatch(/^data:image/);
+    expect(await photo(theirs, theirs.t('evidence.reference'))).not.toBe(
+      refused,
+    );
+  },
+);
+
+journey(
   'shows the manager the new reference after a re-enrolment',
   async ({ company }) => {
     const { dara, shilan } = await hirePair(company);

@@ -32,19 +32,18 @@ export function RequestEvidence({ request }: { request: GeneralRequest }) {
   }
 
   const { before, after, photos, reference } = data;
-  const disputed = punchesOf(before).flatMap(
-    ({ id, kind, deviceTime, timezone }) =>
-      photos
-        .filter(({ punchId }) => punchId === id)
-        .map(({ photo }) => ({
-          id,
-          uri: photo,
-          caption: format.list([
-            t(`punchKind.${kind}`),
-            format.time(deviceTime, timezone),
-          ]),
-        })),
-  );
+  const [added] = request.correction?.add ?? [];
+  const disputed = photos.map(({ punchId, photo }) => {
+    // A refused attempt never became a punch; the correction adds it.
+    const punch = punchesOf(before).find(({ id }) => id === punchId);
+    const words = punch
+      ? [
+          t(`punchKind.${punch.kind}`),
+          format.time(punch.deviceTime, punch.timezone),
+        ]
+      : [t(added ? `punchKind.${added.kind}` : 'punch.faceCheck')];
+    return { id: punchId, uri: photo, caption: format.list(words) };
+  });
   const caption = t(
     request.correction ? 'evidence.reference' : 'evidence.newReference',
   );

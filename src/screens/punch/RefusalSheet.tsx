@@ -41,7 +41,11 @@ export function RefusalSheet({ kind, refusal, onRetry }: Props) {
     // A night shift's punches belong to the day on which it began.
     const date =
       status && status.state !== 'off' ? status.in.date : format.dateOf(now);
-    navigation.replace('Correction', { date, add: { kind, time: toIso(now) } });
+    navigation.replace('Correction', {
+      date,
+      add: { kind, time: toIso(now) },
+      refusedPunchId: 'punchId' in refusal ? refusal.punchId : undefined,
+    });
   }
 
   // The same sheet changes its content: iOS cannot open one while another closes.

@@ -84,7 +84,7 @@ async function checkAndSave(
       left.then(() => Promise.reject(new FailureError('cancelled'))),
     ]);
     if (!isFaceMatch(score)) {
-      return { refusal: { reason: code ?? 'face_mismatch' } };
+      return { refusal: { reason: code ?? 'face_mismatch', punchId: sent.id } };
     }
   } catch (error) {
     if (isRefusal(error)) {

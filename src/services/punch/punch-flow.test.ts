@@ -87,7 +87,7 @@ describeOn('memory', 'the punch flow', world => {
   it('stores nothing when the face does not match online', async () => {
     const { person, phone, handset } = await employeeWithPhone(world);
     expect(await phone.punch('in', { face: 2 })).toEqual(
-      refused('face_mismatch'),
+      refused('face_mismatch', { punchId: expect.any(String) }),
     );
     expect(phone.state()).toBe('off');
     expect(handset.photos.size).toBe(0);
@@ -106,7 +106,9 @@ describeOn('memory', 'the punch flow', world => {
       .toBuffer();
     const flow = await phone.app.openPunch('in', ON_SITE);
     await flow.capture(phone.app.camera(wall));
-    expect(flow.state.get()).toEqual(refused('no_clear_face'));
+    expect(flow.state.get()).toEqual(
+      refused('no_clear_face', { punchId: expect.any(String) }),
+    );
 
     await flow.start();
     await phone.sendFix();
