@@ -19,7 +19,7 @@ export function memoryAttendanceStore(memory: Memory): AttendanceStore {
   const days = rowsByEmployee<Day>(day => day.date);
   const states = rowsByEmployee<StateChange>(state => state.since);
   const reviews = new Map<string, Review>();
-  const versions = new Map<string, number>();
+  const versions = memory.punchVersions;
   const withdrawals = new Map<string, string>();
 
   async function joined(stored: StoredPunch): Promise<StoredPunch> {
@@ -125,13 +125,16 @@ export function memoryAttendanceStore(memory: Memory): AttendanceStore {
         );
       }),
 
-    async states(employeeId, { from, to }) {
+    async timeline(employeeId, { from, to }) {
       const first = stateAt(employeeId, from);
-      return states
-        .of(employeeId)
-        .filter(
-          each => each === first || (each.since > from && each.since <= to),
-        );
+      return {
+        version: versions.get(employeeId) ?? 0,
+        states: states
+          .of(employeeId)
+          .filter(
+            each => each === first || (each.since > from && each.since <= to),
+          ),
+      };
     },
   };
   return store;

@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import type { Database, Stores } from '@lerem/server/database/database';
+import { createTurns } from '@lerem/server/database/turns';
 import type { HrConsole } from '../company/hr-console';
 import { memoryAttachmentStore } from './attachment-store';
 import { memoryAttendanceStore } from './attendance-store';
@@ -26,6 +27,7 @@ export function memoryDatabase(now: () => number): {
   const channels = new EventEmitter();
   const memory: Memory = {
     company: createMemoryCompany(),
+    punchVersions: new Map(),
     get stores() {
       return stores;
     },
@@ -47,27 +49,20 @@ export function memoryDatabase(now: () => number): {
     attachments: memoryAttachmentStore(),
     payslips: memoryPayslipStore(memory),
   };
-  const lastTurns = new Map<string, Promise<unknown>>();
+  const inTurn = createTurns();
   const hr = memoryConsole(memory, now);
-
-  const forEmployee: Database['forEmployee'] = (employeeId, work) => {
-    const before = Promise.allSettled([lastTurns.get(employeeId)]);
-    const turn = before.then(() => work(stores));
-    lastTurns.set(employeeId, turn);
-    return turn;
-  };
 
   return {
     db: {
       ...stores,
       attendance: {
         ...stores.attendance,
-        save: (...change) =>
-          forEmployee(change[0], ({ attendance }) =>
-            attendance.save(...change),
+        save: (employeeId, ...change) =>
+          inTurn(employeeId, () =>
+            stores.attendance.save(employeeId, ...change),
           ),
       },
-      forEmployee,
+      forEmployee: (employeeId, work) => inTurn(employeeId, () => work(stores)),
       listen(names, { onMessage, onListening }) {
         [names].flat().forEach(name => channels.on(name, onMessage));
         onListening();

@@ -20,13 +20,17 @@ export function memoryLocationStore(memory: Memory): MemoryLocationStore {
   return {
     latest: employeeId => points.of(employeeId).at(-1),
 
-    async add(employeeId, added) {
+    async add(employeeId, added, version) {
       const manager = await memory.stores.employees.deciderOf(employeeId);
+      if (version !== (memory.punchVersions.get(employeeId) ?? 0)) {
+        return false;
+      }
       points.put(employeeId, [
         ...added.map(point => ({ ...point, sharedWith: manager?.id })),
         // Last, so that a resend changes nothing.
         ...points.of(employeeId),
       ]);
+      return true;
     },
 
     shared: async (employeeId, { from, to }) =>

@@ -42,6 +42,8 @@ export interface MemoryCompany {
 /** What every in-memory store is handed. */
 export interface Memory {
   company: MemoryCompany;
+  /** By employee. */
+  punchVersions: Map<string, number>;
   /** For joins. Read it when called: it is not there while stores are built. */
   readonly stores: Stores;
 }

@@ -6,7 +6,8 @@ import type { EmployeeRow, Memory } from './memory';
 export function memoryTeamStore(memory: Memory): TeamStore {
   async function member({ id, name, timezone }: EmployeeRow, at: string) {
     const { attendance, employees, locations } = memory.stores;
-    const [present] = await attendance.states(id, { from: at, to: at });
+    const { states } = await attendance.timeline(id, { from: at, to: at });
+    const [present] = states;
     const latest = (locations as MemoryLocationStore).latest(id);
     const running = present?.state === 'off' ? undefined : present;
     return {

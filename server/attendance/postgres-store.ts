@@ -1,10 +1,10 @@
-import type { StateChange } from '@lerem/core/attendance/timeline';
+import { toIso } from '@lerem/core/time/units';
 import { CompiledQuery, sql as raw } from 'kysely';
 import { jsonRows } from '../database/json';
 import { statement, type Sql } from '../database/sql';
 import { savePunches } from './postgres-save';
 import { fromRow, punchRows, type PunchRow } from './punch-rows';
-import type { AttendanceStore, Context } from './store';
+import type { AttendanceStore, Context, Timeline } from './store';
 
 const DAYS_AS_JSON = raw.raw(
   `concat('[', string_agg(answer, ',' order by date), ']')`,
@@ -14,6 +14,12 @@ const DAYS_AS_JSON = raw.raw(
 const [FROM, TO] = ['(select $2::timestamptz)', '(select $3::timestamptz)'];
 const IDS = 'any((select $5::uuid[])::uuid[])';
 const OWN = 'select * from punches where employee_id = $1 and device_time';
+
+const VERSION =
+  'coalesce((select version from private.punch_versions where employee_id = $1), 0)';
+const STATES = `
+  select since, state, in_at as "inAt", date from private.shift_states
+  where employee_id = $1`;
 
 const AROUND = punchRows(`(
   (${OWN} < ${FROM} order by device_time desc limit (select $4::integer))
@@ -36,8 +42,14 @@ const readContext = statement<{
       ${jsonRows(`
         select punch_id as "punchId", score, reused from private.face_checks
         where employee_id = $1 and punch_id = ${IDS}`)} as faces,
-      coalesce((select version from private.punch_versions where employee_id = $1), 0) as version
+      ${VERSION} as version
   ) context`);
+
+const readTimeline = statement<Timeline>(`
+  select ${VERSION} as version, ${jsonRows(`
+    (${STATES} and since <= ${FROM} order by since desc limit 1)
+    union all (${STATES} and since > ${FROM} and since <= ${TO})
+    order by since`)} as states`);
 
 export function postgresAttendanceStore(sql: Sql): AttendanceStore {
   async function readPunches(json: string, parameters: unknown[]) {
@@ -122,16 +134,18 @@ export function postgresAttendanceStore(sql: Sql): AttendanceStore {
       return rows.map(row => row.days);
     },
 
-    async states(employeeId, { from, to }) {
-      const own = raw`
-        select since, state, in_at as "inAt", date from private.shift_states
-        where employee_id = ${employeeId}`;
-      const { rows } = await raw<StateChange>`
-        (${own} and since <= ${from} order by since desc limit 1)
-        union all (${own} and since > ${from} and since <= ${to})
-        order by since
-      `.execute(sql);
-      return rows;
+    async timeline(employeeId, { from, to }) {
+      const { states, version } = (
+        await readTimeline(sql, [employeeId, from, to])
+      )[0]!;
+      return {
+        version,
+        states: states.map(state => ({
+          ...state,
+          since: toIso(state.since),
+          inAt: toIso(state.inAt),
+        })),
+      };
     },
   };
 }

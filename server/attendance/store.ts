@@ -36,6 +36,10 @@ export interface Context {
   version: number;
 }
 
+export interface Timeline extends Pick<Context, 'version'> {
+  states: StateChange[];
+}
+
 export interface Review {
   outcome: NonNullable<Punch['review']>;
   by: string;
@@ -88,5 +92,5 @@ export interface AttendanceStore {
     at: string,
   ): Promise<string[]>;
   /** The state in force when the period begins, and the changes within it. */
-  states(employeeId: string, period: Period): Promise<StateChange[]>;
+  timeline(employeeId: string, period: Period): Promise<Timeline>;
 }

@@ -17,6 +17,7 @@ import { postgresTeamStore } from '../team/postgres-store';
 import type { Database, Stores } from './database';
 import { listen } from './listen';
 import { createSql, type Sql } from './sql';
+import { createTurns } from './turns';
 
 const COMMIT = CompiledQuery.raw('commit');
 const ROLLBACK = CompiledQuery.raw('rollback');
@@ -68,11 +69,21 @@ export function withEmployeeLock<T>(
 
 export function postgresDatabase(pool: pg.Pool): Database {
   const sql = createSql(pool);
+  const stores = postgresStores(sql);
+  // Waiting here, and not for the lock, one employee holds only one connection.
+  const inTurn = createTurns();
   return {
-    ...postgresStores(sql),
+    ...stores,
+    attendance: {
+      ...stores.attendance,
+      save: (employeeId, ...change) =>
+        inTurn(employeeId, () => stores.attendance.save(employeeId, ...change)),
+    },
     forEmployee: (employeeId, work) =>
-      withEmployeeLock(sql, employeeId, transaction =>
-        work(postgresStores(transaction)),
+      inTurn(employeeId, () =>
+        withEmployeeLock(sql, employeeId, transaction =>
+          work(postgresStores(transaction)),
+        ),
       ),
     listen: (channels, subscriber) =>
       listen(pool.options, [channels].flat(), subscriber),

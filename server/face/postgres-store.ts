@@ -1,6 +1,6 @@
 import { sql as raw } from 'kysely';
-import type { Sql } from '../database/sql';
-import type { FaceStore, Reference } from './store';
+import { statement, type Sql } from '../database/sql';
+import type { FaceStore, Reference, Verdict } from './store';
 
 function toBytes(array: Uint8Array | Float32Array): Buffer {
   return Buffer.from(array.buffer, array.byteOffset, array.byteLength);
@@ -15,6 +15,23 @@ function toReference(
 }
 
 const anyOf = (ids: string[]) => raw<string>`any(${ids}::uuid[])`;
+
+const readVerdicts = statement<Verdict>(`
+  select punch_id as "punchId", score, clear_face as "clearFace", reused
+  from private.face_checks
+  where employee_id = $1 and punch_id = any((select $2::uuid[])::uuid[])`);
+
+const readFingerprints = statement<{ fingerprint: Buffer | null }>(`
+  select fingerprint from private.punch_photos
+  where employee_id = $1 and brightness between $2 and $3`);
+
+const addCheck = statement(`
+  with verdict as (
+    insert into private.face_checks (employee_id, punch_id, score, clear_face, reused, checked_at)
+    values ($1, $2, $3, $4, $5, $6)
+  )
+  insert into private.punch_photos (employee_id, punch_id, created_at, photo, fingerprint, brightness)
+  select $1, $2, $6, $7, $8, $9 where $7::bytea is not null`);
 
 export function postgresFaceStore(sql: Sql): FaceStore {
   const references = () =>
@@ -116,42 +133,20 @@ export function postgresFaceStore(sql: Sql): FaceStore {
     },
 
     verdicts: (employeeId, punchIds) =>
-      sql
-        .selectFrom('private.face_checks')
-        .select([
-          'punch_id as punchId',
-          'score',
-          'clear_face as clearFace',
-          'reused',
-        ])
-        .where('employee_id', '=', employeeId)
-        .where('punch_id', '=', anyOf(punchIds))
-        .execute(),
+      readVerdicts(sql, [employeeId, punchIds]),
 
     async addCheck(employeeId, { photo, ...check }) {
-      const key = { employee_id: employeeId, punch_id: check.punchId };
-      await sql
-        .insertInto('private.face_checks')
-        .values({
-          ...key,
-          score: check.score,
-          clear_face: check.clearFace,
-          reused: check.reused,
-          checked_at: check.checkedAt,
-        })
-        .execute();
-      if (photo) {
-        await sql
-          .insertInto('private.punch_photos')
-          .values({
-            ...key,
-            photo: toBytes(photo.jpeg),
-            fingerprint: toBytes(photo.fingerprint),
-            brightness: photo.brightness,
-            created_at: check.checkedAt,
-          })
-          .execute();
-      }
+      await addCheck(sql, [
+        employeeId,
+        check.punchId,
+        check.score,
+        check.clearFace,
+        check.reused,
+        check.checkedAt,
+        photo && toBytes(photo.jpeg),
+        photo && toBytes(photo.fingerprint),
+        photo?.brightness,
+      ]);
     },
 
     async punchPhoto(employeeId, punchId) {
@@ -165,13 +160,7 @@ export function postgresFaceStore(sql: Sql): FaceStore {
     },
 
     async fingerprints(employeeId, { min, max }) {
-      const rows = await sql
-        .selectFrom('private.punch_photos')
-        .select('fingerprint')
-        .where('employee_id', '=', employeeId)
-        .where('brightness', '>=', min)
-        .where('brightness', '<=', max)
-        .execute();
+      const rows = await readFingerprints(sql, [employeeId, min, max]);
       return rows.map(row => row.fingerprint);
     },
 

@@ -1,14 +1,18 @@
 import type { FastifyInstance } from 'fastify';
 import { authenticate } from '../auth/sessions';
 import type { Deps } from '../deps';
+import { createCounter } from '../limits/counter';
 import { ApiError } from './api-error';
-import { createCallCounter } from './call-counter';
 
 const BEARER = /^Bearer +(\S+)$/i;
 
 /** Holds every endpoint to its declared access, before any body is read. */
 export function guardAccess(app: FastifyInstance, deps: Deps): void {
-  const countCall = createCallCounter(deps.settings.callsPerEmployee);
+  const countCall = createCounter(
+    deps.settings.callsPerEmployee,
+    'calls',
+    'minute',
+  );
   app.decorateRequest('employee', null);
   app.addHook('onRequest', async request => {
     const access = request.routeOptions.config.endpoint?.access ?? 'public';

@@ -1,7 +1,6 @@
-import type { LocationPoint } from '@lerem/core/api/attendance';
 import type { SharedPoint } from '@lerem/core/attendance/sharing';
 import { sql as raw } from 'kysely';
-import type { Sql } from '../database/sql';
+import { statement, type Sql } from '../database/sql';
 import type { LocationStore } from './store';
 
 /** Few enough that each deletion is a short transaction. */
@@ -10,25 +9,37 @@ const EMPLOYEES_AT_ONCE = 25;
 const MAX_POINTS_READ = 50_000;
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 
+const POINT_FIELDS = ['id', 'recordedAt', 'lat', 'lng', 'accuracyM'] as const;
+
+/** `for share` waits for a punch that is being saved, and holds the next one off. */
+const addPoints = statement<{ current: boolean }>(`
+  with checked as (
+    select $2 = coalesce(
+      (select version from private.punch_versions where employee_id = $1 for share), 0
+    ) as current
+  ), added as (
+    insert into private.location_points
+      (employee_id, shared_with, id, recorded_at, lat, lng, accuracy_m)
+    select $1, (
+      select id from employees
+      where id = (select manager_id from employees where id = $1) and active and is_manager
+    ),
+      unnest($3::uuid[]), unnest($4::timestamptz[]),
+      unnest($5::float8[]), unnest($6::float8[]), unnest($7::float8[])
+    from checked where current
+    on conflict do nothing
+  )
+  select current from checked`);
+
 export function postgresLocationStore(sql: Sql): LocationStore {
   return {
-    async add(employeeId, points) {
+    async add(employeeId, points, version) {
       // Checked ids, instants and numbers need none of the driver's quoting.
-      const all = (field: keyof LocationPoint) =>
-        `{${points.map(point => point[field]).join()}}`;
-      await raw`
-        insert into private.location_points
-          (employee_id, shared_with, id, recorded_at, lat, lng, accuracy_m)
-        select ${employeeId}, (
-          select manager.id from employees e
-          join employees manager on manager.id = e.manager_id
-          where e.id = ${employeeId} and manager.active and manager.is_manager
-        ),
-          unnest(${all('id')}::uuid[]), unnest(${all('recordedAt')}::timestamptz[]),
-          unnest(${all('lat')}::float8[]), unnest(${all('lng')}::float8[]),
-          unnest(${all('accuracyM')}::float8[])
-        on conflict do nothing
-      `.execute(sql);
+      const columns = POINT_FIELDS.map(
+        field => `{${points.map(point => point[field]).join()}}`,
+      );
+      const [row] = await addPoints(sql, [employeeId, version, ...columns]);
+      return row?.current === true;
     },
 
     async shared(employeeId, { from, to }) {

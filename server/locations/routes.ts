@@ -17,9 +17,7 @@ export function locationRoutes(app: FastifyInstance, deps: Deps): void {
 
   route(app, syncLocations, ({ employee, body }) => {
     countPoints(employee.id, deps.now(), body.points.length);
-    return deps.db.forEmployee(employee.id, stores =>
-      syncPoints(stores, employee, body.points, deps.now()),
-    );
+    return syncPoints(deps.db, employee, body.points, deps.now());
   });
 
   route(app, getSharing, ({ employee, query }) =>

@@ -16,7 +16,7 @@ export async function sharingOn(
   now: number,
 ): Promise<Sharing> {
   const oldest = oldestKept(now);
-  const states = await stores.attendance.states(employee.id, {
+  const { states } = await stores.attendance.timeline(employee.id, {
     // Before the date begins in any zone. Its last segment may still be open.
     from: toIso(Math.max(toMs(date) - DAY, oldest)),
     to: present(now),

@@ -3,8 +3,15 @@ import type { SharedPoint } from '@lerem/core/attendance/sharing';
 import type { Period } from '../attendance/store';
 
 export interface LocationStore {
-  /** Notes with each point the manager who can see it now. A resend adds nothing. */
-  add(employeeId: string, points: LocationPoint[]): Promise<void>;
+  /**
+   * Notes with each point the manager who can see it now. A resend adds nothing.
+   * False, with nothing added, if the punches are no longer at `version`.
+   */
+  add(
+    employeeId: string,
+    points: LocationPoint[],
+    version: number,
+  ): Promise<boolean>;
   /** Oldest first. */
   shared(employeeId: string, period: Period): Promise<SharedPoint[]>;
   /**

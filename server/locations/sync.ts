@@ -15,7 +15,7 @@ const UTC_TO_THE_MILLISECOND = /\.\d{3}Z$/;
 
 /**
  * Keeps the points that lie in working time by the punches held, and discards
- * the rest. Runs in a transaction that holds the employee's lock.
+ * the rest. It starts again if a punch arrives meanwhile.
  */
 export async function syncPoints(
   stores: Stores,
@@ -32,13 +32,17 @@ export async function syncPoints(
   }
 
   const period = periodOf(timely.map(({ time }) => time));
-  const states = await stores.attendance.states(employee.id, period);
+  const { states, version } = await stores.attendance.timeline(
+    employee.id,
+    period,
+  );
   const privateTime = privateStretches(states);
   const kept = timely
     .filter(({ time }) => !privateTime.some(stretch => holds(stretch, time)))
     .map(({ point }) => inUtc(point));
-  await stores.locations.add(employee.id, kept);
-  return { stored: kept.length, discarded: items.length - kept.length };
+  return (await stores.locations.add(employee.id, kept, version))
+    ? { stored: kept.length, discarded: items.length - kept.length }
+    : syncPoints(stores, employee, items, now);
 }
 
 /** PostgreSQL would refuse the widest offsets, and round finer fractions up. */

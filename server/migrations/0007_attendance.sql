@@ -22,7 +22,8 @@ create table punches (
   request_id uuid references general_requests,
   proposed_at timestamptz
 );
-create index on punches (employee_id, device_time);
+-- The date lets HR's filters skip other days' rows, without an index of its own.
+create index on punches (employee_id, device_time, date);
 create index on punches (request_id) where request_id is not null;
 create index punches_in_doubt on punches (employee_id, date)
   where flags <> '{}' or face_status = 'rejected' or place_fault is not null;

@@ -1,3 +1,4 @@
+import { DAY, toIso, toMs } from '@lerem/core/time/units';
 import { sql as raw } from 'kysely';
 import { isoText } from '../database/json';
 import type { Sql } from '../database/sql';
@@ -36,12 +37,16 @@ export function postgresTeamStore(sql: Sql): TeamStore {
 
 /** Each report `e`, with their `present` state and latest `point`: two index probes. */
 function fromReports(managerId: string, at: string, pointColumns: string) {
+  const states = raw`
+    select state, in_at from private.shift_states
+    where employee_id = e.id and since <= ${at}`;
+  // A probe compares every match on its index page, so a narrow one goes first.
   return raw`
     from employees e
     left join lateral (
-      select state, in_at from private.shift_states
-      where employee_id = e.id and since <= ${at}
-      order by since desc limit 1
+      (${states} and since > ${toIso(toMs(at) - DAY)} order by since desc limit 1)
+      union all (${states} order by since desc limit 1)
+      limit 1
     ) present on true
     left join lateral (
       select ${raw.raw(pointColumns)}, ${isoText('recorded_at')} as "recordedAt"

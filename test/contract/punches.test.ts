@@ -299,6 +299,24 @@ describeOn('postgres', 'the table of punches', world => {
     );
   });
 
+  it('serves others while one employee’s many punches wait for their lock', async () => {
+    const [busy, other] = [await hireWorker(world), await hireWorker(world)];
+    const item = await busy.checked('in', '08:00');
+    const { waiting } = await world.deps.db.forEmployee(
+      busy.me.id,
+      async () => {
+        const sent = Array.from({ length: 20 }, () => busy.send(item));
+        await other.punch('in', '08:00');
+        await other.punch('out', '09:00');
+        expect(await other.days()).toMatchObject([{ totalMinutes: 60 }]);
+        return { waiting: Promise.all(sent) };
+      },
+    );
+    expect((await waiting).flat()).toMatchObject(
+      Array(20).fill({ status: 'done' }),
+    );
+  });
+
   it('lets the places be erased, and work go on', async () => {
     const { punch, days } = await hireWorker(world);
     await punch('in', '08:00');

@@ -147,7 +147,9 @@ describeContract('stored days', world => {
       to: '2100-01-01',
     });
     expect(JSON.parse(stored)).toEqual(days);
-    expect(await attendance.states(employeeId, ALWAYS)).toEqual(states);
+    expect((await attendance.timeline(employeeId, ALWAYS)).states).toEqual(
+      states,
+    );
 
     const points = await locations.shared(employeeId, ALWAYS);
     const isPrivate = ({ recordedAt }) =>
