@@ -193,7 +193,7 @@ journey(
     const shilan = await company.hire();
     await company.punch(shilan, 'in');
     const phone = await company.open(shilan);
-    await phone.see('this phone didn’t start your shift');
+    await phone.see('not started on this phone');
     expect(await phone.system()).toMatchObject({ watchingPosition: false });
     await phone.tap('Share from this phone');
     await phone.see('Sharing your location');
