@@ -50,7 +50,7 @@ test('months have their Iraqi names', () => {
 
 test('a range of bare times runs right to left in Arabic, whatever surrounds it', () => {
   expect(ar.range('22:00', '06:00')).toBe(
-    '\u2067\u206822:00\u2069 – \u206806:00\u2069\u2069',
+    '\u2067\u206822:00\u2069\u00a0–\u2060\u00a0\u206806:00\u2069\u2069',
   );
   expect(en.range('22:00', '06:00')).toBe('22:00–06:00');
 });

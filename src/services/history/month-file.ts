@@ -23,7 +23,7 @@ const FORMULA = /^(\s*[=+\-@＝＋－＠]|[\t\r])/;
 /** A spreadsheet may split cells at these too, whatever the quotes say. */
 const OTHER_SEPARATORS = /[;\t\r\n]+/g;
 /** Spreadsheets draw these as boxes. */
-const DIRECTION_MARKS = /[\u2066-\u2069]/g;
+const INVISIBLE_MARKS = /[\u2060\u2066-\u2069]/g;
 
 /** A month as a CSV file. As in payroll, only closed segments count. */
 export function monthFile(
@@ -63,5 +63,5 @@ export function monthFile(
 }
 
 function plain(text: string): string {
-  return text.replace(DIRECTION_MARKS, '').replace(OTHER_SEPARATORS, ' ');
+  return text.replace(INVISIBLE_MARKS, '').replace(OTHER_SEPARATORS, ' ');
 }
