@@ -4,6 +4,9 @@ import { FONTS } from './typography';
 /** What a colour says about the thing that it marks. */
 export type Tone = 'text' | 'muted' | 'good' | 'waiting' | 'bad';
 
+/** The colour of words or an icon, on a fill too. */
+export type Ink = Tone | 'onFill' | 'background';
+
 /** The same in both themes. Text on a fill is always `onFill`. */
 const fills = {
   primary: '#62C268',

@@ -48,7 +48,6 @@ export const SELF_SERVICE_VIEWS: View[] = [
   {
     name: 'new-leave',
     steps: [tap('tabs.Leave'), tap('leave.new')],
-    calls: /api\/balances/,
   },
   { name: 'new-leave-filled', steps: leaveUntil('2027-04-13') },
   { name: 'new-leave-too-long', steps: leaveUntil('2027-05-20') },

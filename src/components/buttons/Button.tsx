@@ -14,7 +14,7 @@ import { Text } from '../text/Text';
 
 const VARIANTS = {
   primary: { fill: 'primary', edge: 'primary', tone: 'onFill' },
-  neutral: { fill: 'neutralFill', edge: 'neutralFill', tone: 'onFill' },
+  neutral: { fill: 'text', edge: 'text', tone: 'background' },
   outline: { fill: null, edge: 'muted', tone: 'text' },
   danger: { fill: null, edge: 'bad', tone: 'bad' },
 } as const;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { useRightToLeft } from '../../hooks/useRightToLeft';
 import { useTheme } from '../../hooks/useTheme';
@@ -33,16 +33,12 @@ export function DateCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
-  const rightToLeft = useRightToLeft();
+  const scale = Math.min(useWindowDimensions().fontScale, TIGHT_TEXT_SCALE);
+  // Arabic and Sorani have no short names for the weekdays.
+  const minWidth = (useRightToLeft() ? 72 : 54) * scale;
   const content = (
     <>
-      <View
-        style={[
-          styles.date,
-          rightToLeft && styles.wideDate,
-          { borderColor: colors.border },
-        ]}
-      >
+      <View style={[styles.date, { minWidth, borderColor: colors.border }]}>
         <Text
           variant="title"
           tone={isToday ? 'good' : 'text'}
@@ -79,12 +75,9 @@ export function DateCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 12, paddingStart: 7 },
   date: {
-    minWidth: 54,
     paddingHorizontal: 3,
     justifyContent: 'center',
     borderEndWidth: 1,
   },
-  // Arabic and Sorani have no short names for the weekdays.
-  wideDate: { minWidth: 72 },
   number: { lineHeight: 26 },
 });

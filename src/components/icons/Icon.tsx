@@ -2,13 +2,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { useRightToLeft } from '../../hooks/useRightToLeft';
 import { useTheme } from '../../hooks/useTheme';
-import type { Tone } from '../../themes/themes';
+import type { Ink } from '../../themes/themes';
 
 export type Glyph = LucideIcon;
 
 interface Props {
   icon: Glyph;
-  tone?: Tone | 'onFill';
+  tone?: Ink;
   size?: number;
   /** The icon points along the line of reading, so it turns round with it. */
   directional?: boolean;

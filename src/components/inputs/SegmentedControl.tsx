@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
+import { TIGHT_TEXT_SCALE } from '../../themes/metrics';
 import { CountBadge } from '../badges/CountBadge';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../text/Text';
@@ -41,7 +42,7 @@ export function SegmentedControl<Value extends string>({
                 weight={selected ? 'bold' : 'medium'}
                 tone={selected ? 'onFill' : 'text'}
                 centered
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
                 style={styles.label}
               >
                 {option.label}

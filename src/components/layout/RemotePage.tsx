@@ -15,19 +15,14 @@ interface Props<Data> {
 /** A page of server data, with its loading, error and offline states. */
 export function RemotePage<Data>({ remote, header, children }: Props<Data>) {
   const { data } = remote;
+  const loaded = data !== undefined && data !== null;
   const stale = isStale(remote);
   return (
     <Page refreshControl={usePullToRefresh(remote)}>
+      {loaded && stale && <LastUpdated remote={remote} />}
       {header}
-      {data === undefined || data === null ? (
-        <Unloaded remote={remote} />
-      ) : (
-        <>
-          {stale && <LastUpdated remote={remote} />}
-          {children(data)}
-          {!stale && <LastUpdated remote={remote} />}
-        </>
-      )}
+      {loaded ? children(data) : <Unloaded remote={remote} />}
+      {loaded && !stale && <LastUpdated remote={remote} />}
     </Page>
   );
 }

@@ -3,13 +3,13 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useRightToLeft } from '../../hooks/useRightToLeft';
 import { useTheme } from '../../hooks/useTheme';
 import { hasArabicScript } from '../../i18n/bidi';
-import type { Tone } from '../../themes/themes';
+import type { Ink } from '../../themes/themes';
 import { typeStyle, type Variant, type Weight } from '../../themes/typography';
 
 interface Props extends TextProps {
   variant?: Variant;
   weight?: Weight;
-  tone?: Tone | 'onFill';
+  tone?: Ink;
   centered?: boolean;
 }
 

@@ -59,7 +59,7 @@ function BalanceCard({ balance }: { balance: Balance }) {
 
   return (
     <Card style={[styles.card, { flexBasis: MIN_WIDTH * fontScale }]}>
-      <View accessible>
+      <View accessible style={styles.content}>
         <Text variant="label">
           {isThisYear ? name : format.list([name, String(year)])}
         </Text>
@@ -91,7 +91,10 @@ function BalanceCard({ balance }: { balance: Balance }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   card: { flexGrow: 1, flexShrink: 1 },
+  content: { flexGrow: 1 },
+  // Keeps the bars of neighbouring cards level when one figure wraps.
   figure: {
+    flexGrow: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

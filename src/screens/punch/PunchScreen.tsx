@@ -44,12 +44,13 @@ export function PunchScreen({ navigation, route }: ScreenProps<'Punch'>) {
         />
       }
     >
-      <Page>
-        <FaceCamera camera={camera} />
-        {state.step !== 'refused' && <PunchChecks state={state} />}
-      </Page>
-      {state.step === 'refused' && (
+      {state.step === 'refused' ? (
         <RefusalSheet kind={kind} refusal={state.refusal} onRetry={retry} />
+      ) : (
+        <Page>
+          <FaceCamera camera={camera} />
+          <PunchChecks state={state} />
+        </Page>
       )}
     </Screen>
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../../components/text/Text';
 import { useDayProgress } from '../../hooks/useDayProgress';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
-import { GAP } from '../../themes/metrics';
 import type { TodayView } from '../../types/attendance';
 import { isForgotten, toneOf } from './status-look';
 
@@ -21,9 +21,9 @@ const CIRCLE = {
 const CIRCUMFERENCE = 2 * Math.PI * CIRCLE.r;
 /** The ring grows with the text, until it fills the narrowest phone. */
 const MAX_SCALE = 1.5;
-/** It also takes up some of the room that a tall phone has to spare. */
-const TALL_PHONE = 800;
-const TALL_SCALE = 1.25;
+/** It also takes some of the height that a day of two segments leaves over. */
+const FULL_DAY_HEIGHT = 755;
+const MOST_SPARE = 66;
 const TEN_HOURS = 600;
 
 export function ProgressRing({ today }: { today: TodayView }) {
@@ -31,8 +31,13 @@ export function ProgressRing({ today }: { today: TodayView }) {
   const format = useFormat();
   const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
-  const isTall = height >= TALL_PHONE;
-  const scale = isTall ? TALL_SCALE : 1;
+  const { top, bottom } = useSafeAreaInsets();
+  const spare = Math.min(
+    Math.max(height - top - bottom - FULL_DAY_HEIGHT, 0),
+    MOST_SPARE,
+  );
+  const marginVertical = spare / 6;
+  const scale = 1 + (spare - 2 * marginVertical) / SIZE;
   const size = SIZE * Math.min(scale * Math.max(fontScale, 1), MAX_SCALE);
   const { worked, due } = useDayProgress(today);
   const { state } = today.status;
@@ -41,11 +46,7 @@ export function ProgressRing({ today }: { today: TodayView }) {
   return (
     <View
       accessible
-      style={[
-        styles.ring,
-        isTall && styles.roomy,
-        { width: size, height: size },
-      ]}
+      style={[styles.ring, { width: size, height: size, marginVertical }]}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
@@ -96,6 +97,5 @@ export function ProgressRing({ today }: { today: TodayView }) {
 }
 
 const styles = StyleSheet.create({
-  roomy: { marginVertical: GAP },
   ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
 });
