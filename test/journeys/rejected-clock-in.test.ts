@@ -29,6 +29,7 @@ journey(
 
     await phone.control(t('sync.badge', { number: '0' })).waitFor();
     await phone.control(t('punchKind.out')).waitFor();
+    await phone.see(t('today.segment.awaiting_approval'));
     await phone.seeNo(t('today.correct'));
   },
 );
