@@ -1,5 +1,6 @@
 import type { Answer, Endpoint, Received } from '@lerem/core/api/endpoint';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import type { Employee } from '../employees/store';
 import { checkInput } from './check-input';
 import type { Gate } from './gate';
@@ -47,7 +48,8 @@ export function route<E extends Endpoint>(
   endpoint: E,
   handler: (call: Call<E>) => Result<E> | Promise<Result<E>>,
 ): void {
-  const { method, path, params, query, body, photoForm, response } = endpoint;
+  const { method, path, params, query, body, photoForm } = endpoint;
+  const response = endpoint.response && z.compile(endpoint.response);
 
   async function answer(
     request: FastifyRequest,
