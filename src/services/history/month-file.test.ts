@@ -45,7 +45,7 @@ test('a row holds closed segments only, as numbers that a spreadsheet can add', 
 
 test('Arabic is marked as Unicode and holds no direction marks', () => {
   const { text, rows } = fileOf('عيد الجيش', 'ar');
-  expect(text).toMatch(/^\ufeff[^\u2066-\u2069]+$/);
+  expect(text).toMatch(/^\ufeff[^\u2060-\u2069]+$/);
   expect(rows[1].at(-1)).toBe('عيد الجيش (عطلة رسمية)');
 });
 
