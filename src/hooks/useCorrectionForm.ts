@@ -36,7 +36,7 @@ export function useCorrectionForm({
   day,
   punches,
   suggestion,
-  punchId,
+  punchId: disputedId,
   refusedPunchId,
 }: DayToCorrect) {
   const { t } = useTranslation();
@@ -56,7 +56,7 @@ export function useCorrectionForm({
     async sent => {
       const failure = await outcomeOf(create(sent));
       if (!failure) {
-        dismissFailures([punchId, ...(sent.correction?.setAside ?? [])]);
+        dismissFailures([disputedId, ...(sent.correction?.setAside ?? [])]);
       }
       return failure;
     },
