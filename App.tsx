@@ -6,7 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { ErrorBoundary } from './src/components/feedback/ErrorBoundary';
+import { CrashBoundary } from './src/components/feedback/CrashBoundary';
 import { RuntimeContext } from './src/hooks/useRuntime';
 import { i18n } from './src/i18n/i18n';
 import { phoneLanguage } from './src/i18n/languages';
@@ -59,7 +59,7 @@ export function App({ device }: { device: Device }) {
           {launch === 'failed' ? (
             <CrashScreen when="starting" onRestart={restart} />
           ) : (
-            <ErrorBoundary
+            <CrashBoundary
               onError={error => reportError(device, error)}
               fallback={<CrashScreen when="running" onRestart={restart} />}
             >
@@ -68,7 +68,7 @@ export function App({ device }: { device: Device }) {
                   <Navigation />
                 </Provider>
               </RuntimeContext>
-            </ErrorBoundary>
+            </CrashBoundary>
           )}
         </I18nextProvider>
       </SafeAreaProvider>

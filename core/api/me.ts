@@ -29,7 +29,7 @@ const profile = z.object({
 });
 export type Profile = z.infer<typeof profile>;
 
-export const getProfile = endpoint({
+export const getMe = endpoint({
   method: 'GET',
   path: '/me',
   access: 'employee',

@@ -2,7 +2,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { getHistory, getSharing } from '@lerem/core/api/attendance';
 import { getRequestEvidence } from '@lerem/core/api/corrections';
 import { listLeave } from '@lerem/core/api/leave';
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import { listNotifications } from '@lerem/core/api/notifications';
 import { getPayslipFile, listPayslips } from '@lerem/core/api/payslips';
 import { listRequests } from '@lerem/core/api/requests';
@@ -69,9 +69,7 @@ describe('the demo company', () => {
       expect(member(LOGINS.omar.name)?.state).toBe('on_shift');
       expect(member(LOGINS.karwan.name)?.sharedFace).toBe(true);
       expect(members.filter(each => each.sharedFace)).toHaveLength(2);
-      expect((await (await as('roza')).call(getProfile)).faceEnrolled).toBe(
-        false,
-      );
+      expect((await (await as('roza')).call(getMe)).faceEnrolled).toBe(false);
 
       const flagged = (await daysOf('karwan')).flatMap(day => day.punches);
       expect(distinct(flagged.flatMap(punch => punch.flags))).toEqual(

@@ -1,5 +1,5 @@
 import {
-  getProfile,
+  getMe,
   putDeviceToken,
   setLanguage,
   type Profile,
@@ -37,7 +37,7 @@ export function employeeRoutes(
     'day',
   );
 
-  route(app, getProfile, ({ employee }) => profileOf(db, employee));
+  route(app, getMe, ({ employee }) => profileOf(db, employee));
 
   route(app, setLanguage, async ({ employee, body: { language } }) => {
     await db.employees.setLanguage(employee.id, language);

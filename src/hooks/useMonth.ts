@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { useHistoryQuery } from '../redux/endpoints/attendance';
 import { useCalendarQuery } from '../redux/endpoints/calendar';
 import { selectMonthDays } from '../redux/month-days';
-import type { RootState } from '../redux/store';
+import type { StoreState } from '../redux/store';
 import type { MonthView } from '../types/attendance';
 import type { Remote } from '../types/remote';
 import { useAccount } from './useAccount';
@@ -15,7 +15,7 @@ export function useMonth(month: string): Remote<MonthView> {
   const history = useHistoryQuery(month);
   const plan = useCalendarQuery(month);
   const local = useWatched(useAccount().ledger.localPunches);
-  const days = useSelector((state: RootState) =>
+  const days = useSelector((state: StoreState) =>
     selectMonthDays(state, month, local),
   );
   const calendar = plan.currentData;

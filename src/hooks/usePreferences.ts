@@ -3,14 +3,14 @@ import { useSelector } from 'react-redux';
 import type { Language } from '@lerem/core/api/fields';
 import { isRightToLeft } from '../i18n/languages';
 import { preferred, type Preferences } from '../redux/preferences';
-import type { RootState } from '../redux/store';
+import type { StoreState } from '../redux/store';
 import { useRuntime } from './useRuntime';
 import { useWatched } from './useWatched';
 
 export function usePreferences() {
   const { store, services } = useRuntime();
   const { theme, reminders } = useSelector(
-    (state: RootState) => state.preferences,
+    (state: StoreState) => state.preferences,
   );
   const language = useWatched(services.language);
 

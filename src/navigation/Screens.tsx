@@ -9,7 +9,7 @@ import { LeaveDetailScreen } from '../screens/leave/LeaveDetailScreen';
 import { NewLeaveScreen } from '../screens/leave/NewLeaveScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { EnrollmentScreen } from '../screens/onboarding/EnrollmentScreen';
-import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
+import { AskPermissionsScreen } from '../screens/onboarding/AskPermissionsScreen';
 import { PrivacyScreen } from '../screens/onboarding/PrivacyScreen';
 import { PayslipsScreen } from '../screens/payslips/PayslipsScreen';
 import { PunchScreen } from '../screens/punch/PunchScreen';
@@ -54,7 +54,7 @@ export function Screens({ status }: Pick<SessionState, 'status'>) {
             options={{ animation: reducedMotion ? 'none' : 'fade_from_bottom' }}
           />
           <Stack.Screen name="Privacy" component={PrivacyScreen} />
-          <Stack.Screen name="Permissions" component={PermissionsScreen} />
+          <Stack.Screen name="Permissions" component={AskPermissionsScreen} />
           <Stack.Screen name="Enrollment" component={EnrollmentScreen} />
           <Stack.Screen name="Day" component={DayScreen} />
           <Stack.Screen name="Correction" component={CorrectionScreen} />

@@ -8,12 +8,12 @@ import { readAll, slot } from '../services/storage/slot';
 import { watched } from '../services/watched';
 import type { Clock, KeyValueStore } from '../types/device';
 import { answersRestored } from './api';
-import type { RootState } from './store';
+import type { StoreState } from './store';
 
 /** Beyond those fetched ahead; the longest unread make way. */
 export const MAX_KEPT_ANSWERS = 40;
 
-type Queries = RootState['api']['queries'];
+type Queries = StoreState['api']['queries'];
 type Answer = NonNullable<Queries[string]>;
 
 interface QueryMeta {
@@ -36,7 +36,7 @@ export function createAnswerKeeper(storage: KeyValueStore, clock: Clock) {
   let seen: Queries | undefined;
 
   function mirror(store: MiddlewareAPI) {
-    const { queries } = (store.getState() as RootState).api;
+    const { queries } = (store.getState() as StoreState).api;
     if (prefix === null || queries === seen) {
       return;
     }

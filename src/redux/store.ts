@@ -6,7 +6,7 @@ import { api } from './api';
 import { preferencesSlice } from './preferences';
 
 export type Store = ReturnType<typeof createStore>;
-export type RootState = ReturnType<Store['getState']>;
+export type StoreState = ReturnType<Store['getState']>;
 
 export function createStore(
   storage: KeyValueStore,

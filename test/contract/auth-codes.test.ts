@@ -1,5 +1,5 @@
 import { requestCode, verifyCode } from '@lerem/core/api/auth';
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import { DAY, MINUTE } from '@lerem/core/time/units';
 import { expect, it } from 'vitest';
 import { createClient } from '../support/client';
@@ -35,7 +35,7 @@ describeContract('signing in with a code', world => {
     const { body } = await enter(email, await codeFor(email));
 
     const me = createClient(world.url, body.accessToken);
-    expect(await me.call(getProfile)).toMatchObject({ id });
+    expect(await me.call(getMe)).toMatchObject({ id });
   });
 
   it('ignores letter case, spaces and pasted direction marks in the address', async () => {

@@ -1,5 +1,5 @@
 import { refreshTokens, signOut, type Tokens } from '@lerem/core/api/auth';
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import { DAY, HOUR } from '@lerem/core/time/units';
 import { deleteExpiredSignIns } from '@lerem/server/auth/jobs';
 import fc from 'fast-check';
@@ -12,7 +12,7 @@ describeContract('a session', world => {
   const tryRefresh = async (body: Tokens) =>
     (await world.nobody.send(refreshTokens, { body })).status;
   const tryAccess = async ({ accessToken }: Tokens) =>
-    (await createClient(world.url, accessToken).send(getProfile)).status;
+    (await createClient(world.url, accessToken).send(getMe)).status;
   const setUp = (email: string) =>
     world.hr.addEmployee({ name: 'Late', email, timezone: 'Asia/Baghdad' });
 
@@ -133,11 +133,11 @@ describeContract('a session', world => {
 
   it('has no profile until HR sets one up', async () => {
     const early = await world.signIn('early@acme.example');
-    expect(await early.refusal(getProfile)).toBe('no_profile');
+    expect(await early.refusal(getMe)).toBe('no_profile');
 
     const id = await setUp('early@acme.example');
 
-    expect(await early.call(getProfile)).toMatchObject({ id });
+    expect(await early.call(getMe)).toMatchObject({ id });
   });
 
   it('does not pass to the next holder of an address', async () => {

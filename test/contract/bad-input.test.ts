@@ -5,7 +5,7 @@ import {
 } from '@lerem/core/api/endpoint';
 import { ERROR_STATUS } from '@lerem/core/api/errors';
 import { enrollFace } from '@lerem/core/api/face';
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import { MINUTE, toIso } from '@lerem/core/time/units';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -247,6 +247,6 @@ describeContract('bad input', world => {
         expect(status, endpoint.path).toBe(params ? 404 : 200);
       }
     }
-    expect(await me.call(getProfile)).toMatchObject({ faceEnrolled: true });
+    expect(await me.call(getMe)).toMatchObject({ faceEnrolled: true });
   });
 });

@@ -3,7 +3,7 @@ import { request } from 'node:http';
 import { SERVER_TIME_HEADER } from '@lerem/core/api/endpoint';
 import { enrollFace } from '@lerem/core/api/face';
 import { getHealth } from '@lerem/core/api/health';
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import { beginPasskeySignIn } from '@lerem/core/api/passkeys';
 import { createRequest } from '@lerem/core/api/requests';
 import { MINUTE } from '@lerem/core/time/units';
@@ -135,13 +135,13 @@ describeContract(
     it('limits each employee’s calls in a minute', async () => {
       const [eager, colleague] = [await world.hire(), await world.hire()];
       for (let calls = 0; calls < 3; calls++) {
-        await eager.call(getProfile);
+        await eager.call(getMe);
       }
 
-      expect(await eager.refusal(getProfile)).toBe('rate_limited');
-      expect((await colleague.send(getProfile)).status).toBe(200);
+      expect(await eager.refusal(getMe)).toBe('rate_limited');
+      expect((await colleague.send(getMe)).status).toBe(200);
       world.clock.advance(MINUTE);
-      expect((await eager.send(getProfile)).status).toBe(200);
+      expect((await eager.send(getMe)).status).toBe(200);
     });
 
     it('does not believe a caller who names another IP address', async () => {

@@ -1,4 +1,4 @@
-import { getProfile, putDeviceToken, setLanguage } from '@lerem/core/api/me';
+import { getMe, putDeviceToken, setLanguage } from '@lerem/core/api/me';
 import { expect, it } from 'vitest';
 import { describeContract } from '../support/contract';
 
@@ -10,7 +10,7 @@ describeContract('the profile', world => {
     const manager = await world.hire({ isManager: true });
     const me = await world.hire({ managerId: manager.id, siteIds: [siteId] });
 
-    expect(await me.call(getProfile)).toEqual({
+    expect(await me.call(getMe)).toEqual({
       id: me.id,
       name: me.name,
       email: me.email,
@@ -33,7 +33,7 @@ describeContract('the profile', world => {
       const me = await world.hire({ managerId: manager.id });
       await world.hr.updateEmployee(manager.id, change);
 
-      expect(await me.call(getProfile)).toMatchObject({ managerName: null });
+      expect(await me.call(getMe)).toMatchObject({ managerName: null });
     },
   );
 
@@ -44,7 +44,7 @@ describeContract('the profile', world => {
     const answer = await me.call(setLanguage, { body });
 
     expect(answer).toMatchObject({ language: 'ckb', isManager: false });
-    expect(await me.call(getProfile)).toEqual(answer);
+    expect(await me.call(getMe)).toEqual(answer);
   });
 
   it('takes a device token from each person who uses the phone', async () => {

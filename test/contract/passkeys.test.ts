@@ -1,4 +1,4 @@
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import {
   beginAddPasskey,
   finishAddPasskey,
@@ -46,7 +46,7 @@ describeContract(
         });
 
         const me = createClient(world.url, accessToken);
-        expect(await me.call(getProfile)).toMatchObject({ id: owner.id });
+        expect(await me.call(getMe)).toMatchObject({ id: owner.id });
         expect(await me.call(listPasskeys)).toEqual({
           passkeys: [
             { id, name: 'Pixel 9', createdAt: START, lastUsedAt: START },

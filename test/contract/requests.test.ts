@@ -1,4 +1,4 @@
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import {
   cancelRequest,
   createRequest,
@@ -60,9 +60,7 @@ describeContract('general requests', world => {
       expect(await newsFor(me)).toMatchObject([
         { kind: 'request_decided', status: 'approved', refId: request.id },
       ]);
-      expect((await me.call(getProfile)).canReenroll).toBe(
-        type === 'face_reenroll',
-      );
+      expect((await me.call(getMe)).canReenroll).toBe(type === 'face_reenroll');
     },
   );
 
@@ -73,7 +71,7 @@ describeContract('general requests', world => {
       await manager.refusal(decideRequest, deciding(request, 'rejected')),
     ).toBe('comment_required');
     await manager.call(decideRequest, deciding(request, 'rejected', 'See me'));
-    expect((await me.call(getProfile)).canReenroll).toBe(false);
+    expect((await me.call(getMe)).canReenroll).toBe(false);
   });
 
   it('counts lengths in characters', async () => {

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { getHistory } from '@lerem/core/api/attendance';
 import { enrollFace } from '@lerem/core/api/face';
 import { createLeave, getBalances } from '@lerem/core/api/leave';
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import { listPayslips } from '@lerem/core/api/payslips';
 import { expect, it, onTestFinished } from 'vitest';
 import { portrait } from '../../dev/portraits/portraits';
@@ -39,7 +39,7 @@ it('runs a company with every statement in HR’s handbook', async () => {
 
   expect(await follow('Set up the company')).toContain('Added 174 shifts.');
   const shilan = await hr.world.signIn('shilan@example.com');
-  const profile = await shilan.call(getProfile);
+  const profile = await shilan.call(getMe);
   expect(profile).toMatchObject({
     name: 'شیلان عەزیز',
     managerName: 'Dara Karim',
@@ -119,7 +119,7 @@ it('runs a company with every statement in HR’s handbook', async () => {
   ]);
 
   await follow('Faces and leavers');
-  expect((await shilan.send(getProfile)).status).toBe(401);
+  expect((await shilan.send(getMe)).status).toBe(401);
   const { rows } = await hr.owner.query(
     'select (select count(lat) from punches) + (select count(*) from private.face_references) as kept',
   );

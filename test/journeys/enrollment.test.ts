@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { LANGUAGES } from '@lerem/core/api/fields';
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import { decideRequest } from '@lerem/core/api/requests';
 import { ALLOWED, NEW_PHONE } from '../../dev/browser/surroundings';
 import { deciding, sendRequest } from '../support/self-service';
@@ -73,7 +73,7 @@ journey(
     await phone.set({ camera: { portrait: hire.portrait } });
     await phone.tap('Take photo');
     await phone.see('Off shift');
-    expect(await hire.call(getProfile)).toMatchObject({ faceEnrolled: true });
+    expect(await hire.call(getMe)).toMatchObject({ faceEnrolled: true });
     expect(await storedPunches(company)).toEqual([]);
   },
 );
@@ -109,5 +109,5 @@ journey('an approved request allows one re-enrollment', async ({ company }) => {
   await phone.tap('Take photo');
   await phone.tap('Settings');
   await phone.see('Needs your manager’s approval');
-  expect(await shilan.call(getProfile)).toMatchObject({ canReenroll: false });
+  expect(await shilan.call(getMe)).toMatchObject({ canReenroll: false });
 });

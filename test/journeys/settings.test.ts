@@ -1,7 +1,7 @@
 import type { Locator } from 'playwright-core';
 import { expect } from 'vitest';
 import { LANGUAGES } from '@lerem/core/api/fields';
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import { SITES } from '../../dev/company/places';
 import { i18n } from '../../src/i18n/i18n';
 import { punch, scheduleToday } from './punch-steps';
@@ -46,7 +46,7 @@ journey(
       /[a-z٠-٩۰-۹]/i,
     );
     await expect
-      .poll(() => shilan.call(getProfile))
+      .poll(() => shilan.call(getMe))
       .toMatchObject({ language: 'ckb' });
   },
 );

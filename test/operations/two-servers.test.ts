@@ -6,7 +6,7 @@ import {
   verifyCode,
 } from '@lerem/core/api/auth';
 import { enrollFace } from '@lerem/core/api/face';
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import { PUSH_UNAUTHORIZED } from '@lerem/core/api/notifications';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { portrait } from '../../dev/portraits/portraits';
@@ -42,11 +42,11 @@ describeOn('postgres', 'two servers on one database', world => {
     });
     const tokens = await a.nobody.call(refreshTokens, { body: first });
     const onB = createClient(b.url, tokens.accessToken);
-    expect(await onB.call(getProfile)).toMatchObject({ id });
+    expect(await onB.call(getMe)).toMatchObject({ id });
 
     const phone = await openPush(b.url, tokens);
     await a.nobody.call(signOut, { body: tokens });
-    expect(await onB.refusal(getProfile)).toBe('unauthorized');
+    expect(await onB.refusal(getMe)).toBe('unauthorized');
     expect(await phone.closeCode).toBe(PUSH_UNAUTHORIZED);
   });
 

@@ -3,7 +3,7 @@ import { uploadAttachment } from '@lerem/core/api/attachments';
 import { syncLocations, syncPunches } from '@lerem/core/api/attendance';
 import type { Endpoint } from '@lerem/core/api/endpoint';
 import { enrollFace, verifyFace } from '@lerem/core/api/face';
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import { listNotifications } from '@lerem/core/api/notifications';
 import { finishAddPasskey } from '@lerem/core/api/passkeys';
 import { MINUTE, toIso } from '@lerem/core/time/units';
@@ -86,7 +86,7 @@ export async function hireBusyEmployee(world: World) {
     me,
     manager,
     leaveTypeId: leave.leaveTypeId,
-    siteIds: (await me.call(getProfile)).siteIds,
+    siteIds: (await me.call(getMe)).siteIds,
     ids: [...rows.map(row => row.id), payslipNews.id, payslipNews.refId],
     /** Text that shows only in an answer about this employee. */
     secrets: ['Secret', me.email, NET_PAY, `${SPOT.lat}`, 'data:image'],

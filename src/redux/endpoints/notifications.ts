@@ -6,7 +6,7 @@ import {
 } from '@lerem/core/api/notifications';
 import { toIso } from '@lerem/core/time/units';
 import { api, calls, keptOffline, servicesIn } from '../api';
-import type { RootState } from '../store';
+import type { StoreState } from '../store';
 import { atCursor, pagedByCursor } from './paging';
 
 export const notificationsApi = api.injectEndpoints({
@@ -36,7 +36,7 @@ const readMarksApi = api.injectEndpoints({
 });
 
 interface Lifecycle {
-  dispatch: ThunkDispatch<RootState, unknown, UnknownAction>;
+  dispatch: ThunkDispatch<StoreState, unknown, UnknownAction>;
   extra: unknown;
   queryFulfilled: Promise<unknown>;
 }

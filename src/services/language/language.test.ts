@@ -1,4 +1,4 @@
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import { expect, it } from 'vitest';
 import { employeeWithPhone, openPhone } from '../../../test/fakes/test-phone';
 import { describeOn } from '../../../test/support/contract';
@@ -78,7 +78,7 @@ describeOn('memory', 'the language', world => {
     await phone.relaunch();
     await phone.setConnected(true);
     await phone.reopen();
-    expect((await person.call(getProfile)).language).toBe('ckb');
+    expect((await person.call(getMe)).language).toBe('ckb');
     expect(network.callsTo('PATCH /me')).toHaveLength(1);
   });
 });

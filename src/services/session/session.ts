@@ -1,5 +1,5 @@
 import { signOut, type Tokens } from '@lerem/core/api/auth';
-import { getProfile, type Profile } from '@lerem/core/api/me';
+import { getMe, type Profile } from '@lerem/core/api/me';
 import type { SessionState } from '../../types/session';
 import { createClient, type Client } from '../api/client';
 import { failedWith, FailureError } from '../failure';
@@ -133,7 +133,7 @@ export async function openSession(phone: Phone) {
 
 async function fetchProfile(client: Client): Promise<Profile | null> {
   try {
-    return await client.call(getProfile, {});
+    return await client.call(getMe, {});
   } catch (error) {
     if (failedWith(error, 'no_profile')) {
       return null;

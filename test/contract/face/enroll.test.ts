@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { enrollFace, isFaceMatch } from '@lerem/core/api/face';
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import { findSharedFaces } from '@lerem/server/face/shared-faces';
 import { expect, it } from 'vitest';
 import { freshPortrait, portrait } from '../../../dev/portraits/portraits';
@@ -26,12 +26,12 @@ describeContract('face enrolment', world => {
 
     expect(await refusalOf(await emptyWall())).toBe('no_clear_face');
     expect(await refusalOf(Buffer.from('hello'))).toBe('photo_unreadable');
-    expect(await me.call(getProfile)).toMatchObject({ faceEnrolled: false });
+    expect(await me.call(getMe)).toMatchObject({ faceEnrolled: false });
 
     expect(await me.call(enrollFace, { photo: await portrait(1) })).toEqual({
       score: 1,
     });
-    expect(await me.call(getProfile)).toMatchObject({ faceEnrolled: true });
+    expect(await me.call(getMe)).toMatchObject({ faceEnrolled: true });
     expect(await matches(me, 1)).toBe(true);
   });
 
@@ -48,7 +48,7 @@ describeContract('face enrolment', world => {
     const { faces } = world.deps.db;
     const me = await hireEnrolled(world, 1);
     const requestId = await allow(world, me);
-    expect(await me.call(getProfile)).toMatchObject({ canReenroll: true });
+    expect(await me.call(getMe)).toMatchObject({ canReenroll: true });
     expect(await faces.reenrollmentUsed(requestId)).toBe(false);
     expect(await matches(me, 1)).toBe(true);
 
@@ -87,7 +87,7 @@ describeContract('face enrolment', world => {
     await allow(world, me);
     await resend();
 
-    expect(await me.call(getProfile)).toMatchObject({ canReenroll: true });
+    expect(await me.call(getMe)).toMatchObject({ canReenroll: true });
   });
 });
 

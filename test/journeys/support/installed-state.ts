@@ -1,5 +1,5 @@
 import type { Language } from '@lerem/core/api/fields';
-import { getProfile } from '@lerem/core/api/me';
+import { getMe } from '@lerem/core/api/me';
 import type { SystemState } from '../../../dev/browser/this-phone';
 import { isRightToLeft } from '../../../src/i18n/languages';
 import type { Preferences } from '../../../src/redux/preferences';
@@ -30,7 +30,7 @@ export async function installedState(
   if (email) {
     const tokens = await world.tokensFor(email);
     const profile = await createClient(world.url, tokens.accessToken).call(
-      getProfile,
+      getMe,
     );
     slot(storage, 'profile').write(profile);
     system.keychain = JSON.stringify({ employeeId: profile.id, tokens });

@@ -6,7 +6,7 @@ interface Props {
   onError(error: Error): void;
 }
 
-export class ErrorBoundary extends Component<Props, { failed: boolean }> {
+export class CrashBoundary extends Component<Props, { failed: boolean }> {
   state = { failed: false };
 
   static getDerivedStateFromError() {

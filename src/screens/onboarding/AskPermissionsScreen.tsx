@@ -18,7 +18,7 @@ const PERMISSIONS = [
 ] as const;
 
 /** Says why, before the system asks. */
-export function PermissionsScreen({
+export function AskPermissionsScreen({
   navigation,
   route,
 }: ScreenProps<'Permissions'>) {
