@@ -58,6 +58,15 @@ export const keptOffline = {
   extraOptions: { keptOffline: true },
 };
 
+/**
+ * What a mutation makes stale. After a time-out nothing is asked again: those
+ * calls would hang too, and hold up the refresh that follows a resend.
+ */
+export function changes(...tags: Tag[]) {
+  return (_result: unknown, failure?: Failure) =>
+    failure?.code === 'timeout' ? [] : tags;
+}
+
 /** The services, from a thunk's extra argument. */
 export function servicesIn(extra: unknown): Services {
   return (extra as () => Services)();

@@ -95,7 +95,7 @@ journey(
 
     await pickDates(phone, '2027-03-12');
     await phone.tap('Half day');
-    await phone.see('There is no working day');
+    await phone.see(phone.t('errors.no_working_day'));
     await pickDates(phone, '2027-03-15', '2027-03-14');
     await phone.see('The end date can’t be before');
     await pickDates(phone, '2027-03-15', '2027-03-16');

@@ -12,7 +12,7 @@ import {
 import type { LeaveChoice } from '@lerem/core/leave/quote';
 import type { Account } from '../../services/account';
 import { uploadPhotoOf } from '../../services/attachments/attachments';
-import { api, calls, keptOffline, runs } from '../api';
+import { api, calls, changes, keptOffline, runs } from '../api';
 import { atCursor, pagedByCursor } from './paging';
 
 export const leaveApi = api.injectEndpoints({
@@ -43,14 +43,14 @@ export const leaveApi = api.injectEndpoints({
         await uploadPhotoOf(account, body);
         return account.client.call(createLeave, { body });
       }),
-      invalidatesTags: ['Leave', 'Balances'],
+      invalidatesTags: changes('Leave', 'Balances'),
     }),
     cancelLeave: build.mutation({
       queryFn: calls(cancelLeave, (id: string) => ({
         params: { id },
         body: {},
       })),
-      invalidatesTags: ['Leave', 'Balances'],
+      invalidatesTags: changes('Leave', 'Balances'),
     }),
     decideLeave: build.mutation({
       queryFn: calls(
@@ -60,7 +60,7 @@ export const leaveApi = api.injectEndpoints({
           body,
         }),
       ),
-      invalidatesTags: ['Leave', 'Approvals', 'Team', 'Notifications'],
+      invalidatesTags: changes('Leave', 'Approvals', 'Team', 'Notifications'),
     }),
   }),
 });

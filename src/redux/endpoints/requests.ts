@@ -10,11 +10,11 @@ import {
 } from '@lerem/core/api/requests';
 import type { Account } from '../../services/account';
 import { uploadPhotoOf } from '../../services/attachments/attachments';
-import { api, calls, keptOffline, runs } from '../api';
+import { api, calls, changes, keptOffline, runs } from '../api';
 import { atCursor, pagedByCursor } from './paging';
 
 /** A correction alters the days as soon as it is proposed or withdrawn. */
-const OWN_CHANGES = ['Requests', 'Today', 'History'] as const;
+const OWN_CHANGES = changes('Requests', 'Today', 'History');
 
 export const requestsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -54,7 +54,12 @@ export const requestsApi = api.injectEndpoints({
           body,
         }),
       ),
-      invalidatesTags: ['Requests', 'Approvals', 'Team', 'Notifications'],
+      invalidatesTags: changes(
+        'Requests',
+        'Approvals',
+        'Team',
+        'Notifications',
+      ),
     }),
   }),
 });
