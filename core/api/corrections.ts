@@ -22,7 +22,7 @@ const requestEvidence = z.object({
   after: z.array(day),
   /** Photos of the rejected punches, and the refused attempt, that it disputes. */
   photos: z.array(z.object({ punchId: id, photo: photoDataUri })),
-  /** Beside disputed photos; or the new one, once a re-enrolment is used. */
+  /** Beside disputed photos; or the new one, once a re-enrollment is used. */
   reference: photoDataUri.nullable(),
 });
 export type RequestEvidence = z.infer<typeof requestEvidence>;

@@ -45,7 +45,7 @@ describe('the face models', () => {
   });
 
   it.each([90, 180, 270])(
-    'enrol a photo turned by %i° upright',
+    'enroll a photo turned by %i° upright',
     async degrees => {
       const turned = await sharp(await portrait(1, 2))
         .rotate(degrees)
@@ -74,7 +74,7 @@ describe('the face models', () => {
     });
   });
 
-  it('read the largest face of a punch, but enrol nobody beside a rival', async () => {
+  it('read the largest face of a punch, but enroll nobody beside a rival', async () => {
     const photo = await withColleague(520);
 
     expect(cosine(await faceIn(photo), firstPerson)).toBeGreaterThan(0.8);
@@ -83,7 +83,7 @@ describe('the face models', () => {
     });
   });
 
-  it('enrol someone with a colleague far behind them', async () => {
+  it('enroll someone with a colleague far behind them', async () => {
     const { embedding } = await matcher.readEnrollment(
       await withColleague(280),
     );

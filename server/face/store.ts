@@ -1,7 +1,7 @@
 import type { Embedding, KeptPhoto } from './matcher';
 
 export interface Reference {
-  /** New with each enrolment. */
+  /** New with each enrollment. */
   id: string;
   employeeId: string;
   embedding: Embedding;
@@ -42,7 +42,7 @@ export interface FaceStore {
   referencePhoto(employeeId: string): Promise<Buffer | null>;
   /** Also closes the old face's open findings of a shared face. */
   setReference(employeeId: string, reference: NewReference): Promise<void>;
-  /** Does nothing if that enrolment has been replaced. */
+  /** Does nothing if that enrollment has been replaced. */
   updateEmbedding(reference: Reference): Promise<void>;
 
   verdicts(employeeId: string, punchIds: string[]): Promise<Verdict[]>;
@@ -64,7 +64,7 @@ export interface FaceStore {
     limit: number,
   ): Promise<Reference[]>;
   markCompared(references: Reference[]): Promise<void>;
-  /** Does nothing if either enrolment has been replaced. */
+  /** Does nothing if either enrollment has been replaced. */
   addSharedFace(pair: [Reference, Reference], foundAt: string): Promise<void>;
   /** Those of the employees with a finding that HR has not accepted. */
   withSharedFace(employeeIds: string[]): Promise<string[]>;

@@ -1,6 +1,6 @@
 create table private.face_references (
   employee_id uuid primary key references employees on delete cascade,
-  -- Changes with each enrolment, so that slow work on an old one is dropped.
+  -- Changes with each enrollment, so that slow work on an old one is dropped.
   id uuid not null default gen_random_uuid(),
   photo bytea not null,
   fingerprint bytea,
@@ -12,7 +12,7 @@ create table private.face_references (
 );
 create index on private.face_references (employee_id) where not compared;
 
--- An approved face_reenroll request allows exactly one new enrolment.
+-- An approved face_reenroll request allows exactly one new enrollment.
 create table private.reenrollments (
   request_id uuid primary key,
   employee_id uuid not null references employees on delete cascade,

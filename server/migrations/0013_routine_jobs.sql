@@ -159,7 +159,7 @@ declare
   owner uuid := private.employee_by_email(email);
 begin
   delete from private.face_references where employee_id = owner;
-  -- An unused approval would otherwise allow a second enrolment.
+  -- An unused approval would otherwise allow a second enrollment.
   delete from private.reenrollments where employee_id = owner and used_at is null;
   insert into audit_trail (action, subject, employee_id) values ('reset', 'face', owner);
   return format('%s will be asked for a new photo before their next punch.', (select name from employees where id = owner));

@@ -42,7 +42,7 @@ comment on routine declare_holiday is 'Makes a date (YYYY-MM-DD) a holiday for e
 comment on routine open_leave_year is 'Gives every active employee a balance for a year, and moves unused days into it from the year before, up to a limit.';
 comment on routine withdraw_payslip is 'Takes back an employee''s payslip for a month (YYYY-MM), such as one given to the wrong person.';
 comment on routine deactivate_employee is 'Signs a leaver out everywhere and removes their future shifts. Their history stays.';
-comment on routine reset_face is 'Forgets an employee''s enrolled face, so that they enrol again.';
+comment on routine reset_face is 'Forgets an employee''s enrolled face, so that they enroll again.';
 comment on routine erase_face_and_location is 'Erases an employee''s face, punch photos and positions for good. Their hours stay.';
 comment on routine accept_shared_face is 'Says that two matching faces are two people.';
 comment on routine uploaded_file is 'Gives the contents of a file that \lo_import uploaded, and discards the upload.';

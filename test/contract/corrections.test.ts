@@ -196,7 +196,7 @@ describeContract('corrections', world => {
     );
   });
 
-  it('shows the new reference once a re-enrolment is used', async () => {
+  it('shows the new reference once a re-enrollment is used', async () => {
     const { me, manager } = await hireWorker(world);
     await me.call(enrollFace, { photo: await freshPortrait(3) });
     const request = await sendRequest(me, { type: 'face_reenroll' });

@@ -163,7 +163,7 @@ journey(
 );
 
 journey(
-  'shows the manager the new reference after a re-enrolment',
+  'shows the manager the new reference after a re-enrollment',
   async ({ company }) => {
     const { dara, shilan } = await hirePair(company);
     const request = await sendRequest(shilan, {

@@ -5,7 +5,7 @@ import { hireOnSite, openPhone } from '../../../test/fakes/test-phone';
 import { describeOn } from '../../../test/support/contract';
 import { enroll } from './enroll';
 
-describeOn('memory', 'enrolment', world => {
+describeOn('memory', 'enrollment', world => {
   async function newHire() {
     const phone = await openPhone(world);
     await phone.signIn(await hireOnSite(world, { enrolled: false }));

@@ -202,7 +202,7 @@ describeOn('memory', 'the punch flow', world => {
     expect(await phone.punch('in')).toEqual(refused('state_unknown'));
   });
 
-  it('does not punch before enrolment', async () => {
+  it('does not punch before enrollment', async () => {
     const phone = await openPhone(world);
     await phone.signIn(await hireOnSite(world, { enrolled: false }));
     expect(await phone.punch('in')).toEqual(refused('not_enrolled'));

@@ -51,7 +51,7 @@ export async function openSession(phone: Phone) {
       if (latest?.id !== first.id) {
         await end(first.email);
       } else if (profile.get().faceEnrolled === before.faceEnrolled) {
-        // A slow answer must not undo an enrolment that overtook it.
+        // A slow answer must not undo an enrollment that overtook it.
         setIfDifferent(profile, latest);
       }
     }

@@ -19,7 +19,7 @@ async function allow(world: World, employee: Person, requestId = randomUUID()) {
   return requestId;
 }
 
-describeContract('face enrolment', world => {
+describeContract('face enrollment', world => {
   it('makes the first clear photo the reference', async () => {
     const me = await world.hire();
     const refusalOf = (photo: Buffer) => me.refusal(enrollFace, { photo });
@@ -92,7 +92,7 @@ describeContract('face enrolment', world => {
 });
 
 describeContract('one face enrolled for two people', world => {
-  it('is noted for both and refuses neither, until one enrols their own', async () => {
+  it('is noted for both and refuses neither, until one enrolls their own', async () => {
     const owner = await hireEnrolled(world, 1);
     const bystander = await hireEnrolled(world, 2);
     await findSharedFaces(world.deps);
