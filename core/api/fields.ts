@@ -50,7 +50,7 @@ export function requiredText(max: number) {
   return text(max).min(1, 'required');
 }
 
-export const PAGE_SIZE = 50;
+export const PAGE_SIZE = 20;
 /** A cursor is the id of the last row of the page before. */
 export const pageQuery = z.object({ cursor: id.optional() });
 export const nextCursor = id.nullable();

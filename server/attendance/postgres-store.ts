@@ -3,7 +3,7 @@ import { CompiledQuery, sql as raw } from 'kysely';
 import { jsonRows } from '../database/json';
 import { statement, type Sql } from '../database/sql';
 import { savePunches } from './postgres-save';
-import { fromRow, punchRows, type PunchRow } from './punch-rows';
+import { fromRows, punchRows, type PunchRow } from './punch-rows';
 import type { AttendanceStore, Context, Timeline } from './store';
 
 const DAYS_AS_JSON = raw.raw(
@@ -56,7 +56,7 @@ export function postgresAttendanceStore(sql: Sql): AttendanceStore {
     const { rows } = await sql.executeQuery<{ punches: PunchRow[] }>(
       CompiledQuery.raw(`select ${json} as punches`, parameters),
     );
-    return rows.flatMap(({ punches }) => punches.map(fromRow));
+    return rows.flatMap(({ punches }) => fromRows(punches));
   }
 
   return {
@@ -72,7 +72,7 @@ export function postgresAttendanceStore(sql: Sql): AttendanceStore {
     async contextOf(employeeId, { from, to }, margin, punchIds) {
       const parameters = [employeeId, from, to, margin, punchIds];
       const { context } = (await readContext(sql, parameters))[0]!;
-      return { ...context, around: context.around.map(fromRow) };
+      return { ...context, around: fromRows(context.around) };
     },
 
     save: (...change) => savePunches(sql, ...change),

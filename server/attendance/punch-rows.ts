@@ -16,7 +16,7 @@ export interface PunchRow extends Omit<Punch, 'syncStatus' | 'proposal'> {
   requestStatus: RequestStatus;
 }
 
-/** SQL for a JSON array of `PunchRow`s, oldest first, from the punches `p`. */
+/** SQL for a JSON array of `PunchRow`s from the punches `p`. */
 export function punchRows(from: string): string {
   return jsonRows(`
     select p.id, p.employee_id as "employeeId", p.kind,
@@ -28,10 +28,17 @@ export function punchRows(from: string): string {
       (select status from general_requests where id = p.request_id) as "requestStatus",
       (select outcome from punch_reviews where punch_id = p.id) as review,
       (select true from withdrawn_punches where punch_id = p.id) is true as withdrawn
-    from ${from} order by p.device_time`);
+    from ${from}`);
 }
 
-export function fromRow(row: PunchRow): StoredPunch {
+/** Oldest first. A sort costs PostgreSQL more to set up than it takes here. */
+export function fromRows(rows: PunchRow[]): StoredPunch[] {
+  return rows
+    .map(fromRow)
+    .sort((a, b) => (a.punch.deviceTime < b.punch.deviceTime ? -1 : 1));
+}
+
+function fromRow(row: PunchRow): StoredPunch {
   const { employeeId, lat, lng, accuracyM, requestId, proposedAt } = row;
   return {
     employeeId,

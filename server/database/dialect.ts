@@ -32,8 +32,7 @@ function isPassing(error: unknown): boolean {
     : !(error instanceof TypeError || error instanceof RangeError);
 }
 
-async function connect(pool: pg.Pool): Promise<PostgresPoolClient> {
-  const client = await pool.connect().catch(outage);
+function preparing(client: pg.PoolClient): PostgresPoolClient {
   let brokenBy: unknown;
 
   async function query(text: string, values: unknown[]) {
@@ -62,7 +61,15 @@ async function connect(pool: pg.Pool): Promise<PostgresPoolClient> {
 
 /** Prepares each statement once for each connection, and tells outages from faults. */
 export function preparingDialect(pool: pg.Pool): PostgresDialect {
-  return new PostgresDialect({
-    pool: { connect: () => connect(pool), end: () => pool.end() },
-  });
+  // Kysely sets a connection up anew for each object that it has not seen.
+  const known = new WeakMap<pg.PoolClient, PostgresPoolClient>();
+
+  async function connect() {
+    const client = await pool.connect().catch(outage);
+    const connection = known.get(client) ?? preparing(client);
+    known.set(client, connection);
+    return connection;
+  }
+
+  return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
 }

@@ -1,21 +1,16 @@
-import { SECOND } from '@lerem/core/time/units';
+import { SECOND, toIso } from '@lerem/core/time/units';
 import pg from 'pg';
 
 const { builtins, getTypeParser } = pg.types;
 const TEXT_ARRAY: number = 1009;
 const DATE_ARRAY = 1182;
-const parseInstant: (text: string) => Date = getTypeParser(
-  builtins.TIMESTAMPTZ,
-);
 
 // By default a date becomes local midnight, which shifts the day.
 const types = new pg.TypeOverrides();
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(DATE_ARRAY, getTypeParser(TEXT_ARRAY));
 types.setTypeParser(builtins.INT8, Number);
-types.setTypeParser(builtins.TIMESTAMPTZ, (text: string) =>
-  parseInstant(text).toISOString(),
-);
+types.setTypeParser(builtins.TIMESTAMPTZ, toIso);
 
 const ignore = () => {};
 

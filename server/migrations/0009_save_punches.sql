@@ -1,5 +1,5 @@
--- Counts the changes to an employee's punches, so that a punch can be judged
--- with no lock held, and saved only if nothing has changed meanwhile.
+-- Counts the changes to an employee's punches, so that a punch or a point can be
+-- judged with no lock held, and saved only if nothing has changed meanwhile.
 create table private.punch_versions (
   employee_id uuid primary key,
   version integer not null

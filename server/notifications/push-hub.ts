@@ -1,4 +1,3 @@
-import { PAGE_SIZE } from '@lerem/core/api/fields';
 import {
   PUSH_UNAUTHORIZED,
   type PushMessage,
@@ -12,6 +11,8 @@ import type { Deps } from '../deps';
 import { ApiError } from '../http/api-error';
 import { NOTIFICATION_CHANNEL } from './store';
 import { withTitle } from './titles';
+
+const MAX_PUSHED_AT_ONCE = 50;
 
 export const TRY_AGAIN_LATER = 1013;
 const MAX_PHONES_EACH = 10;
@@ -42,7 +43,10 @@ async function update(deps: Deps, phone: Phone) {
     phone.socket.send(JSON.stringify(message));
   const serverTime = toIso(deps.now());
   const { employee } = await authenticate(deps, phone.accessToken);
-  const unread = await deps.db.notifications.unread(employee.id, PAGE_SIZE);
+  const unread = await deps.db.notifications.unread(
+    employee.id,
+    MAX_PUSHED_AT_ONCE,
+  );
   const { known, since } = phone;
   if (!known) {
     send({ type: 'ready', serverTime });

@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@lerem/core/api/fields';
 import { setLanguage } from '@lerem/core/api/me';
 import {
   listNotifications,
@@ -21,7 +22,7 @@ describeContract('the notification inbox', world => {
   }
 
   it('pages newest first, with none lost or doubled when more arrive', async () => {
-    const { me, newestFirst } = await inboxOf(53);
+    const { me, newestFirst } = await inboxOf(PAGE_SIZE + 3);
 
     const first = await me.call(listNotifications);
     await notify(world.deps, me.id);
@@ -29,11 +30,14 @@ describeContract('the notification inbox', world => {
       query: { cursor: first.nextCursor },
     });
 
-    expect(first.notifications).toHaveLength(50);
+    expect(first.notifications).toHaveLength(PAGE_SIZE);
     expect(refIds([...first.notifications, ...second.notifications])).toEqual(
       newestFirst,
     );
-    expect(second).toMatchObject({ nextCursor: null, unreadCount: 54 });
+    expect(second).toMatchObject({
+      nextCursor: null,
+      unreadCount: PAGE_SIZE + 4,
+    });
   });
 
   it('marks one as read, and keeps the time of the first reading', async () => {
