@@ -20,43 +20,43 @@ export type PointQueue = ReturnType<typeof openPointQueue>;
  */
 export function openPointQueue(storage: KeyValueStore, employeeId: string) {
   const prefix = outboxPrefix(employeeId, 'point');
-  const slotOf = ({ serial }: Entry) =>
+  const slotOf = (serial: number) =>
     slot<Entry>(storage, prefix + (serial % MAX_UNSENT_POINTS));
-  let entries = Array.from(readAll<Entry>(storage, prefix).values()).sort(
+  const stored = Array.from(readAll<Entry>(storage, prefix).values()).sort(
     (a, b) => a.serial - b.serial,
   );
-  const count = watched(entries.length);
+  const bySerial = new Map(stored.map(entry => [entry.serial, entry.point]));
+  let latest = stored.at(-1)?.serial ?? 0;
+  const all = () => Array.from(bySerial.values());
+  const count = watched(bySerial.size);
 
   return {
     count,
     /** How many the server has not kept, which its punches put off shift. */
     discarded: watched(0),
-    oldest: (limit: number) =>
-      entries.slice(0, limit).map(({ point }) => point),
+    oldest: (limit: number) => all().slice(0, limit),
 
     since: (time: string) =>
-      entries
-        .map(({ point }) => point)
-        .filter(point => toMs(point.recordedAt) >= toMs(time)),
+      all().filter(point => toMs(point.recordedAt) >= toMs(time)),
 
     /** On a full disk the point is still sent, unless the app is closed first. */
     add(point: LocationPoint): void {
-      const entry = { serial: (entries.at(-1)?.serial ?? 0) + 1, point };
-      if (entries[0]?.serial === entry.serial - MAX_UNSENT_POINTS) {
-        entries.shift();
-      }
-      slotOf(entry).write(entry);
-      entries.push(entry);
-      count.set(entries.length);
+      const serial = ++latest;
+      bySerial.delete(serial - MAX_UNSENT_POINTS);
+      slotOf(serial).write({ serial, point });
+      bySerial.set(serial, point);
+      count.set(bySerial.size);
     },
 
     remove(points: readonly LocationPoint[]): void {
       const sent = new Set(points);
-      entries
-        .filter(({ point }) => sent.has(point))
-        .forEach(entry => slotOf(entry).clear());
-      entries = entries.filter(({ point }) => !sent.has(point));
-      count.set(entries.length);
+      bySerial.forEach((point, serial) => {
+        if (sent.has(point)) {
+          slotOf(serial).clear();
+          bySerial.delete(serial);
+        }
+      });
+      count.set(bySerial.size);
     },
   };
 }
