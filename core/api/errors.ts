@@ -38,4 +38,3 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 export const errorBody = z.object({ code: z.string(), message: z.string() });
-export type ErrorBody = z.infer<typeof errorBody>;

@@ -51,7 +51,7 @@ export function emptyDay(date: string, timezone: string): Day {
 }
 
 /** A segment's minutes from its start to `end`, less its breaks. */
-export function minutesWorked(
+function minutesWorked(
   segment: Pick<Segment, 'start' | 'breaks'>,
   end: Instant,
 ): number {

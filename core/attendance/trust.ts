@@ -5,7 +5,7 @@ import { HOUR, MINUTE, toMs, type Instant } from '../time/units';
 import { trustFlag, type Punch, type TrustFlag } from './model';
 import { CLOCK_TOLERANCE_MS } from './status';
 
-export const LATE_UPLOAD_MS = 72 * HOUR;
+const LATE_UPLOAD_MS = 72 * HOUR;
 
 /** An allowed clock error, plus a slow answer and the age of a fresh fix. */
 const EVIDENCE_TOLERANCE_MS = CLOCK_TOLERANCE_MS + 2 * MINUTE;

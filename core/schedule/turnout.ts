@@ -3,7 +3,7 @@ import { LONG_SEGMENT_MS } from '../attendance/days';
 import type { Segment } from '../attendance/model';
 import { minutesBetween, toMs } from '../time/units';
 
-export const LATE_AFTER_MINUTES = 5;
+const LATE_AFTER_MINUTES = 5;
 
 export interface Turnout {
   shift: Shift;

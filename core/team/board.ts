@@ -9,7 +9,7 @@ import { turnoutOf, type Turnout } from '../schedule/turnout';
 import { MINUTE, toMs } from '../time/units';
 import { dateInZone } from '../time/zones';
 
-export const NOT_SEEN_AFTER_MS = 15 * MINUTE;
+const NOT_SEEN_AFTER_MS = 15 * MINUTE;
 
 export interface SeenPoint extends Place {
   recordedAt: string;

@@ -1,31 +1,17 @@
-import type { Language, LocalName } from '@lerem/core/api/fields';
+import type { LocalName } from '@lerem/core/api/fields';
+import type { Payslip } from '@lerem/core/api/payslips';
 import type { Site } from '@lerem/core/geo/geofence';
 import type { Stores } from '@lerem/server/database/database';
+import type { Employee } from '@lerem/server/employees/store';
 import type { NewBalance, NewShift } from '../company/hr-console';
 
-export interface EmployeeRow {
-  id: string;
-  name: string;
-  email: string;
-  timezone: string;
-  language: Language;
-  managerId: string | null;
-  isManager: boolean;
-  active: boolean;
+export interface EmployeeRow extends Employee {
   authSubject: string | null;
   siteIds: string[];
 }
 
-export interface PayslipRow {
-  id: string;
-  employeeId: string;
-  periodMonth: string;
-  netPay: string;
-  currency: string;
+interface PayslipRow extends Payslip {
   pdf: Buffer;
-  /** Starts at 1, and goes up each time that HR replaces the slip. */
-  version: number;
-  publishedAt: string;
 }
 
 /** HR's tables. */

@@ -11,8 +11,6 @@ import { makePunch } from './make-punch';
 
 const LOCATING: PunchState = { step: 'locating', accuracyM: null };
 
-export type PunchFlow = ReturnType<typeof createPunchFlow>;
-
 /** One punch, from opening the screen to its confirmation or refusal. */
 export function createPunchFlow(account: Account, kind: PunchKind) {
   const { permissions } = account.device;

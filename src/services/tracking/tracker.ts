@@ -18,8 +18,6 @@ import { inTurn } from '../timing';
 import { stopAll, watched, whenOn } from '../watched';
 import { startRecorder } from './recorder';
 
-export type Tracker = ReturnType<typeof startTracker>;
-
 /** Shares the location while on a shift that this phone was told to share. */
 export function startTracker(
   employee: SignedIn,
