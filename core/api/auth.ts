@@ -9,7 +9,7 @@ export const signInCode = z
   .string()
   .max(64)
   .overwrite(tidyCode)
-  .regex(/^\d{6}$/, 'Expected 6 digits');
+  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Expected ${CODE_LENGTH} digits`);
 
 export const tokens = z.object({
   accessToken: z.string(),

@@ -10,6 +10,7 @@ export const ERROR_STATUS = {
   unauthorized: 401,
   forbidden: 403,
   own_request: 403,
+  correction_with_hr: 403,
   not_found: 404,
   no_profile: 404,
   already_enrolled: 409,
@@ -31,6 +32,7 @@ export const ERROR_STATUS = {
   correction_in_future: 422,
   correction_unknown_punch: 422,
   rate_limited: 429,
+  code_already_sent: 429,
   internal: 500,
   unavailable: 503,
 } as const;

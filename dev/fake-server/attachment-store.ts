@@ -18,10 +18,6 @@ export function memoryAttachmentStore(): AttachmentStore {
 
     photo: async id => find(id)?.photo ?? null,
 
-    countSince: async (employeeId, since) =>
-      rows.filter(row => row.employeeId === employeeId && row.createdAt > since)
-        .length,
-
     async claim(employeeId, id) {
       const row = find(id);
       if (row?.employeeId !== employeeId) {

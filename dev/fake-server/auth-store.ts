@@ -42,6 +42,11 @@ export function memoryAuthStore(
       codes.set(email, { codeHash, tries: 0, expiresAt });
     },
 
+    async hasCode(email, now, maxTries) {
+      const code = codes.get(email);
+      return !!code && code.expiresAt > now && code.tries < maxTries;
+    },
+
     async countTry(email, now) {
       const code = codes.get(email);
       return code && code.expiresAt > now ? ++code.tries : null;

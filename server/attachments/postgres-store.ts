@@ -40,16 +40,6 @@ export function postgresAttachmentStore(sql: Sql): AttachmentStore {
       return row?.photo ?? null;
     },
 
-    async countSince(employeeId, since) {
-      const { count } = await sql
-        .selectFrom(TABLE)
-        .select(sql.fn.countAll<number>().as('count'))
-        .where('employee_id', '=', employeeId)
-        .where('created_at', '>', since)
-        .executeTakeFirstOrThrow();
-      return count;
-    },
-
     async claim(employeeId, id) {
       const { numUpdatedRows } = await sql
         .updateTable(TABLE)

@@ -1,6 +1,7 @@
 import { ATTACHMENT_LIMITS } from '@lerem/core/api/attachments';
 import { DAY, toIso } from '@lerem/core/time/units';
 import { isOwnerOrManager } from '../approvals/authority';
+import { spendOn } from '../auth/limits';
 import type { Database, Stores } from '../database/database';
 import type { Employee } from '../employees/store';
 import { cleanPhoto } from '../face/photo';
@@ -16,16 +17,17 @@ export async function storeAttachment(
   now: number,
 ): Promise<void> {
   if (!(await db.attachments.byId(id))) {
-    // Checked before the costly decoding, and again where it is exact.
-    await checkAllowance(db, employeeId, now);
-    const jpeg = await cleanPhoto(photo, ATTACHMENT_LIMITS.longEdgePx);
-    await db.forEmployee(employeeId, async stores => {
-      await checkAllowance(stores, employeeId, now);
-      await stores.attachments.add(
+    const limit = {
+      key: `attachments ${employeeId}`,
+      max: MAX_UPLOADS_A_DAY,
+      windowMs: DAY,
+    };
+    await spendOn({ db, now: () => now }, [limit], async () =>
+      db.attachments.add(
         { id, employeeId, claimed: false, createdAt: toIso(now) },
-        jpeg,
-      );
-    });
+        await cleanPhoto(photo, ATTACHMENT_LIMITS.longEdgePx),
+      ),
+    );
   }
   if ((await db.attachments.byId(id))?.employeeId !== employeeId) {
     throw new ApiError('id_taken', 'Another photo already has this id.');
@@ -46,15 +48,4 @@ export async function attachedPhoto(
     throw new ApiError('not_found', 'There is no such photo.');
   }
   return photo;
-}
-
-async function checkAllowance(stores: Stores, employeeId: string, now: number) {
-  const since = toIso(now - DAY);
-  const uploads = await stores.attachments.countSince(employeeId, since);
-  if (uploads >= MAX_UPLOADS_A_DAY) {
-    throw new ApiError(
-      'rate_limited',
-      `At most ${MAX_UPLOADS_A_DAY} photos can be attached in a day.`,
-    );
-  }
 }

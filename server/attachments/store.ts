@@ -11,7 +11,6 @@ export interface AttachmentStore {
   add(attachment: Attachment, photo: Buffer): Promise<void>;
   byId(id: string): Promise<Attachment | null>;
   photo(id: string): Promise<Buffer | null>;
-  countSince(employeeId: string, since: string): Promise<number>;
   /** False if the employee has no such attachment. */
   claim(employeeId: string, id: string): Promise<boolean>;
   deleteUnclaimed(before: string): Promise<void>;

@@ -5,22 +5,42 @@ import { DAY, MINUTE, toIso } from '@lerem/core/time/units';
 import type { Deps } from '../deps';
 import { ApiError } from '../http/api-error';
 import { codeMail } from './code-mail';
-import { signInCallsFrom, spend, type Limit } from './limits';
+import { signInCallsFrom, spendOn, type Limit } from './limits';
 import { digest } from './secrets';
 import { signIn } from './sessions';
 
 const CODE_MINUTES = 10;
 const MAX_TRIES = 5;
 
-/** These count codes that nobody used, and so bound guesses at 100 a day. */
-function codeLimits(email: string): Limit[] {
+/** Each bounds the codes mailed to an address since its last sign-in. */
+function mailLimits(email: string): Limit[] {
   return [
     { key: `codes ${email}`, max: 5, windowMs: 15 * MINUTE },
     { key: `daily-codes ${email}`, max: 20, windowMs: DAY },
   ];
 }
 
+/** One IP address gets only a share, so that it cannot lock the owner out. */
+function guessLimits(email: string, ip: string): Limit[] {
+  return [
+    { key: `guesses ${ip} ${email}`, max: 20, windowMs: DAY },
+    { key: `guesses ${email}`, max: 25, windowMs: 15 * MINUTE },
+    { key: `daily-guesses ${email}`, max: 100, windowMs: DAY },
+  ];
+}
+
 const codeHash = (email: string, code: string) => digest(`${email} ${code}`);
+
+function hasLiveCode({ db, now }: Deps, email: string): Promise<boolean> {
+  return db.auth.hasCode(email, toIso(now()), MAX_TRIES);
+}
+
+function refuseAsExpired(): never {
+  throw new ApiError(
+    'code_expired',
+    'This code has expired. Ask for a new one.',
+  );
+}
 
 async function issueCode(deps: Deps, email: string, language: Language) {
   const { db, mailer } = deps;
@@ -46,40 +66,56 @@ async function issueCode(deps: Deps, email: string, language: Language) {
   await db.auth.saveCode(email, codeHash(email, code), expiresAt);
 }
 
-export async function sendCode(
+/**
+ * Anyone can ask for anyone's code, so the mail limits never leave an address
+ * without one: past them, a code is mailed only once the last has stopped working.
+ */
+export function sendCode(
   deps: Deps,
   { email, language = 'en' }: { email: string; language?: Language },
   ip: string,
 ): Promise<void> {
-  const spent: string[] = [];
-  try {
-    for (const limit of [...codeLimits(email), signInCallsFrom(ip, deps)]) {
-      await spend(deps, limit);
-      spent.push(limit.key);
+  const issue = () => issueCode(deps, email, language);
+
+  async function issueIfNeeded(error: unknown) {
+    if (!(error instanceof ApiError && error.code === 'rate_limited')) {
+      throw error;
     }
-    await issueCode(deps, email, language);
-  } catch (error) {
-    // Trying through an outage must not lock anyone out afterwards.
-    await deps.db.limits.giveBack(spent);
-    throw error;
+    if (await hasLiveCode(deps, email)) {
+      throw new ApiError(
+        'code_already_sent',
+        'Use the code in the newest mail.',
+        { retryAfterMs: CODE_MINUTES * MINUTE },
+      );
+    }
+    const spare = { key: `spare-codes ${email}`, max: 1, windowMs: MINUTE };
+    await spendOn(deps, [spare], issue);
   }
+
+  return spendOn(deps, [signInCallsFrom(ip, deps)], () =>
+    spendOn(deps, mailLimits(email), issue).catch(issueIfNeeded),
+  );
 }
 
 export async function signInWithCode(
   deps: Deps,
   { email, code }: { email: string; code: string },
+  ip: string,
 ): Promise<Tokens> {
   const { auth, limits } = deps.db;
-  const tries = (await auth.countTry(email, toIso(deps.now()))) ?? Infinity;
-  if (tries > MAX_TRIES) {
-    throw new ApiError(
-      'code_expired',
-      'This code has expired. Ask for a new one.',
-    );
+  if (!(await hasLiveCode(deps, email))) {
+    refuseAsExpired();
   }
-  if (!(await auth.takeCode(email, codeHash(email, code)))) {
+  const guesses = guessLimits(email, ip);
+  const isRight = await spendOn(deps, guesses, async () => {
+    const tries = (await auth.countTry(email, toIso(deps.now()))) ?? Infinity;
+    return tries > MAX_TRIES
+      ? refuseAsExpired()
+      : auth.takeCode(email, codeHash(email, code));
+  });
+  if (!isRight) {
     throw new ApiError('code_wrong', 'This code is not right.');
   }
-  await limits.clear(codeLimits(email).map(limit => limit.key));
+  await limits.clear([...mailLimits(email), ...guesses].map(({ key }) => key));
   return signIn(deps, email);
 }

@@ -9,9 +9,11 @@ export interface Limit {
   windowMs: number;
 }
 
+type LimitDeps = Pick<Deps, 'db' | 'now'>;
+
 /** Uses one of the limit, or refuses the call. */
 export async function spend(
-  deps: Pick<Deps, 'db' | 'now'>,
+  deps: LimitDeps,
   { key, max, windowMs }: Limit,
 ): Promise<void> {
   const now = deps.now();
@@ -27,6 +29,25 @@ export async function spend(
       `Too many tries. Try again in ${Math.ceil(retryAfterMs / MINUTE)} min.`,
       { retryAfterMs },
     );
+  }
+}
+
+/** Uses one of each limit, in order, and gives them back if anything fails. */
+export async function spendOn<T>(
+  deps: LimitDeps,
+  limits: Limit[],
+  work: () => Promise<T>,
+): Promise<T> {
+  const spent: string[] = [];
+  try {
+    for (const limit of limits) {
+      spent.push(limit.key);
+      await spend(deps, limit);
+    }
+    return await work();
+  } catch (error) {
+    await deps.db.limits.giveBack(spent);
+    throw error;
   }
 }
 

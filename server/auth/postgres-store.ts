@@ -1,19 +1,9 @@
 import { sql as raw } from 'kysely';
-import { statement, type Sql } from '../database/sql';
-import type { AuthStore, Bearer } from './store';
+import type { Sql } from '../database/sql';
+import { bearerStatement } from './postgres-bearer';
+import type { AuthStore } from './store';
 
-const readBearer = statement<{ bearer: Bearer }>(`
-  select row_to_json(bearer) as bearer from (
-    select s.id as "sessionId", s.subject, t.issued_at as "issuedAt", (
-      select e from (
-        select id, name, email, timezone, language, manager_id as "managerId",
-          is_manager as "isManager", active
-        from employees where auth_subject = s.subject and active
-      ) e
-    ) as employee
-    from private.tokens t join private.sessions s on s.id = t.session_id
-    where t.access_hash = $1
-  ) bearer`);
+const readBearer = bearerStatement();
 
 export function postgresAuthStore(sql: Sql): AuthStore {
   return {
@@ -24,6 +14,17 @@ export function postgresAuthStore(sql: Sql): AuthStore {
         .values({ email, ...code })
         .onConflict(conflict => conflict.column('email').doUpdateSet(code))
         .execute();
+    },
+
+    async hasCode(email, now, maxTries) {
+      const code = await sql
+        .selectFrom('private.sign_in_codes')
+        .select('email')
+        .where('email', '=', email)
+        .where('expires_at', '>', now)
+        .where('tries', '<', maxTries)
+        .executeTakeFirst();
+      return code !== undefined;
     },
 
     async countTry(email, now) {
@@ -84,10 +85,7 @@ export function postgresAuthStore(sql: Sql): AuthStore {
       return Boolean(numAffectedRows);
     },
 
-    async bearer(accessHash) {
-      const [row] = await readBearer(sql, [accessHash]);
-      return row?.bearer ?? null;
-    },
+    bearer: accessHash => readBearer(sql, accessHash),
 
     async refreshedAt(sessionId) {
       const session = await sql

@@ -16,7 +16,9 @@ export function authRoutes(app: FastifyInstance, deps: Deps): void {
     return {};
   });
 
-  route(app, verifyCode, ({ body }) => signInWithCode(deps, body));
+  route(app, verifyCode, ({ body, request }) =>
+    signInWithCode(deps, body, request.ip),
+  );
 
   route(app, refreshTokens, ({ body }) =>
     refreshSession(deps, body.refreshToken),

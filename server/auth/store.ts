@@ -19,9 +19,16 @@ export interface Bearer {
   employee: Employee | null;
 }
 
+/** A busy route reads what it will need with its caller, to spare a round trip. */
+export type BearerReader<AtHand = unknown> = (
+  accessHash: string,
+) => Promise<(Bearer & { atHand?: AtHand }) | null>;
+
 export interface AuthStore {
   /** Replaces the address's code. */
   saveCode(email: string, codeHash: string, expiresAt: string): Promise<void>;
+  /** Whether the address has a code that has neither expired nor had `maxTries`. */
+  hasCode(email: string, now: string, maxTries: number): Promise<boolean>;
   /** Counts a try at the address's live code and gives the count, if it has one. */
   countTry(email: string, now: string): Promise<number | null>;
   /** Removes the code if it is this one. Of two callers, one gets true. */

@@ -122,6 +122,8 @@ describeContract('attachments', world => {
       'rate_limited',
       'rate_limited',
     ]);
+    const { headers } = await me.send(uploadAttachment, await form());
+    expect(headers.get('retry-after')).toBe('86400');
     world.clock.advance(DAY);
     expect((await me.send(uploadAttachment, await form())).status).toBe(200);
   });

@@ -53,15 +53,14 @@ describeOn('postgres', 'two servers on one database', world => {
   it('share one limit on codes', async () => {
     const { email } = await world.hire();
 
+    await askForCode(email);
     const replies = await Promise.all(
-      [a, b, a, b, a, b, a, b].map(server =>
+      [b, a, b, a, b, a, b].map(server =>
         server.nobody.send(requestCode, { body: { email } }),
       ),
     );
 
-    expect(replies.filter(reply => reply.code === 'rate_limited')).toHaveLength(
-      3,
-    );
+    expect(replies.filter(reply => reply.status === 429)).toHaveLength(3);
     expect(world.inbox.messagesTo(email)).toHaveLength(5);
   });
 
