@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { day, faceStatus, punchKind } from '../attendance/model';
 import { endpoint } from './endpoint';
 import { byMonth, date, id, instant, place, text } from './fields';
+import { MAX_DETAILS } from './requests';
 
 export const MAX_PUNCHES_PER_CALL = 200;
 export const MAX_POINTS_PER_CALL = 1000;
@@ -41,7 +42,7 @@ export const proposedPunch = z.object({
   kind: punchKind,
   deviceTime: instant,
   createdOffline: z.boolean().default(false),
-  proposal: z.object({ proposedAt: instant, note: text(1000) }),
+  proposal: z.object({ proposedAt: instant, note: text(MAX_DETAILS) }),
 });
 export type ProposedPunch = z.infer<typeof proposedPunch>;
 

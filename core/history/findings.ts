@@ -1,6 +1,7 @@
+import type { GeneralRequest } from '../api/requests';
 import { liveMinutes, LONG_SEGMENT_MS } from '../attendance/days';
 import type { Day, PlaceFault, Punch, Segment } from '../attendance/model';
-import { standingOf } from '../attendance/standing';
+import { hasOpenFlag, standingOf } from '../attendance/standing';
 import { toMs } from '../time/units';
 
 export type Refusal = PlaceFault | 'face_mismatch';
@@ -37,6 +38,26 @@ export function unpairedPunches({ punches, strayPunchIds }: Day): Punch[] {
 
 export function awaitsApproval(day: Day): boolean {
   return day.punches.some(punch => standingOf(punch) === 'awaiting_approval');
+}
+
+/**
+ * Whether a day has a punch whose flag awaits HR, that HR set aside, or that
+ * is part of one of `rulings`, the requests that HR decided.
+ */
+export function isWithHr(
+  { punches }: Day,
+  rulings: readonly GeneralRequest[],
+): boolean {
+  const isRuledOn = (punch: Punch) =>
+    rulings.some(
+      ({ id, correction }) =>
+        id === punch.proposal?.requestId ||
+        correction?.setAside.includes(punch.id),
+    );
+  return punches.some(
+    punch =>
+      hasOpenFlag(punch) || punch.review === 'set_aside' || isRuledOn(punch),
+  );
 }
 
 export function lacksClockOut(segment: Segment, now: number): boolean {

@@ -5,6 +5,7 @@ import {
   type NotificationStore,
   type StoredNotification,
 } from '@lerem/server/notifications/store';
+import { rowsAfter } from './rows-after';
 
 export function memoryNotificationStore(
   channels: EventEmitter,
@@ -21,11 +22,8 @@ export function memoryNotificationStore(
       channels.emit(NOTIFICATION_CHANNEL, notification.employeeId);
     },
 
-    async page(employeeId, { cursor, limit }) {
-      const own = of(employeeId);
-      const start = own.findIndex(row => row.id === cursor) + 1;
-      return cursor && start === 0 ? [] : own.slice(start, start + limit);
-    },
+    page: async (employeeId, { cursor, limit }) =>
+      rowsAfter(of(employeeId), cursor, limit),
 
     unread: async (employeeId, limit) => unreadOf(employeeId).slice(0, limit),
 

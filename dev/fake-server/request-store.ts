@@ -4,5 +4,13 @@ import { memoryDecidables } from './decidable-store';
 import type { Memory } from './memory';
 
 export function memoryRequestStore(memory: Memory): RequestStore {
-  return memoryDecidables<GeneralRequest>(memory).store;
+  const { store, ofEmployee } = memoryDecidables<GeneralRequest>(memory);
+  return {
+    ...store,
+    decidedByHr: async employeeId =>
+      ofEmployee(employeeId).filter(
+        ({ status, deciderId }) =>
+          !deciderId && (status === 'approved' || status === 'rejected'),
+      ),
+  };
 }

@@ -1,20 +1,22 @@
-import {
-  lacksComment,
-  type Decidable,
-  type Decision,
-} from '@lerem/core/api/decisions';
-import { toIso } from '@lerem/core/time/units';
+import type { Decidable } from '@lerem/core/api/decisions';
 import type { Stores } from '../database/database';
 import type { Employee } from '../employees/store';
 import { ApiError } from '../http/api-error';
-import type { Outcome } from './store';
 
-// Who may see, decide and cancel a request of either kind.
+// Who may see a request of either kind, and who is to decide it.
 
 export type Decider = Employee | 'hr';
 
 export function noSuchRequest(): never {
   throw new ApiError('not_found', 'There is no such request.');
+}
+
+/** Leave and general requests share one set of ids, since HR names only the id. */
+export async function requestOfAnyKind(
+  { leave, requests }: Stores,
+  id: string,
+): Promise<Decidable | null> {
+  return (await leave.byId(id)) ?? requests.byId(id);
 }
 
 export async function isOwnerOrManager(
@@ -63,59 +65,4 @@ export async function shownTo<Request extends Decidable>(
   const visible = await visibleTo(stores, viewer, request);
   const [named = visible] = await namingDecider(stores, [visible]);
   return named;
-}
-
-export function outcomeOfDecision(
-  request: Decidable,
-  decider: Decider,
-  decision: Decision,
-  now: number,
-): Outcome {
-  const deciderId = decider === 'hr' ? null : decider.id;
-  if (deciderId === request.employeeId) {
-    throw new ApiError('own_request', 'Nobody decides their own request.');
-  }
-  checkPending(request);
-  if (lacksComment(decision)) {
-    throw new ApiError('comment_required', 'A rejection needs a comment.');
-  }
-  return {
-    status: decision.status,
-    deciderId,
-    comment: decision.comment || null,
-    decidedAt: toIso(now),
-  };
-}
-
-export function outcomeOfCancelling(
-  request: Decidable,
-  employee: Employee,
-  now: number,
-): Outcome {
-  if (request.employeeId !== employee.id) {
-    noSuchRequest();
-  }
-  checkPending(request);
-  return {
-    status: 'cancelled',
-    deciderId: null,
-    comment: null,
-    decidedAt: toIso(now),
-  };
-}
-
-/** The request as it reads once it has ended. */
-export function ended<Request extends Decidable>(
-  request: Request,
-  outcome: Outcome,
-  decider?: Decider,
-): Request {
-  const deciderName = typeof decider === 'object' ? decider.name : null;
-  return { ...request, ...outcome, deciderName };
-}
-
-function checkPending({ status }: Decidable): void {
-  if (status !== 'pending') {
-    throw new ApiError('not_pending', `The request is already ${status}.`);
-  }
 }

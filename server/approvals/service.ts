@@ -5,7 +5,7 @@ import { DAY, toIso, toMs } from '@lerem/core/time/units';
 import type { Stores } from '../database/database';
 import type { Employee } from '../employees/store';
 import { PAGE_LIMIT, pageOf } from '../http/page';
-import { visibleTo } from './authority';
+import { requestOfAnyKind, visibleTo } from './authority';
 import { oldestFirst, type DecidableStore } from './store';
 
 const DECIDED_SHOWN = 30;
@@ -48,9 +48,7 @@ async function ofBothKinds(
 }
 
 async function placeOf(stores: Stores, manager: Employee, id: string) {
-  const request =
-    (await stores.leave.byId(id)) ?? (await stores.requests.byId(id));
-  return visibleTo(stores, manager, request);
+  return visibleTo(stores, manager, await requestOfAnyKind(stores, id));
 }
 
 async function countPending({ leave, requests }: Stores, { id }: Employee) {

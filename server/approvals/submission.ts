@@ -6,7 +6,6 @@ import type { Stores } from '../database/database';
 import type { Employee } from '../employees/store';
 import { ApiError } from '../http/api-error';
 import { shownTo } from './authority';
-import type { Outcome } from './store';
 
 // The steps that sending a request of either kind goes through.
 
@@ -87,16 +86,4 @@ export async function askDecider<Request extends Decidable>(
     createdAt: request.createdAt,
   });
   return { ...request, deciderName: decider.name };
-}
-
-/** A request that has ended no longer counts among the manager's unread news. */
-export async function stopAskingDecider(
-  stores: Stores,
-  { id, employeeId }: Decidable,
-  { decidedAt }: Outcome,
-): Promise<void> {
-  const decider = await stores.employees.deciderOf(employeeId);
-  if (decider) {
-    await stores.notifications.markReadAbout(decider.id, id, decidedAt);
-  }
 }

@@ -3,15 +3,10 @@ import {
   type RequestEvidence,
 } from '@lerem/core/api/corrections';
 import type { GeneralRequest } from '@lerem/core/api/requests';
-import {
-  asApproved,
-  disputes,
-  withoutCorrection,
-} from '@lerem/core/attendance/correction';
-import { changedDays } from '@lerem/core/attendance/revision';
+import { disputes } from '@lerem/core/attendance/correction';
 import type { Stores } from '../database/database';
 import { toDataUri } from '../face/photo';
-import { punchesNear, type RequestedCorrection } from './service';
+import { daysAlteredBy, type RequestedCorrection } from './service';
 
 /** What a decider looks at. The reference is shown only where it is needed. */
 export async function evidenceFor(
@@ -36,13 +31,8 @@ async function correctionEvidence(
   employeeId: string,
   requested: RequestedCorrection,
 ): Promise<Omit<RequestEvidence, 'reference'>> {
-  const { requestId, correction } = requested;
-  const punches = await punchesNear(stores, employeeId, requested);
-  const withdrawn = await stores.attendance.withdrawnBy(requestId);
-  const { before, after } = changedDays(
-    withoutCorrection(punches, requestId, withdrawn),
-    asApproved(punches, requestId, correction),
-  );
+  const { correction } = requested;
+  const { before, after } = await daysAlteredBy(stores, employeeId, requested);
 
   const disputed = before
     .flatMap(day => day.punches)

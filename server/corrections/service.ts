@@ -4,6 +4,7 @@ import {
   applyCorrection,
   asApproved,
   proposedPunches,
+  withoutCorrection,
   withProposalStatus,
 } from '@lerem/core/attendance/correction';
 import type { Day, Punch } from '@lerem/core/attendance/model';
@@ -15,11 +16,25 @@ import type { Stores } from '../database/database';
 import type { Employee } from '../employees/store';
 import { ApiError } from '../http/api-error';
 
-// These run in a transaction that holds the employee's lock.
+// Those that write run in a transaction that holds the employee's lock.
 
 export interface RequestedCorrection {
   requestId: string;
   correction: Correction;
+}
+
+/** The employee with the zone that a day was worked in, which its corrections keep. */
+export async function employeeOn(
+  { attendance }: Stores,
+  employee: Employee,
+  date: string | null | undefined,
+): Promise<Employee> {
+  if (!date) {
+    return employee;
+  }
+  const days = await attendance.days(employee.id, { from: date, to: date });
+  const [day] = JSON.parse(days) as Day[];
+  return day ? { ...employee, timezone: day.timezone } : employee;
 }
 
 /** Refuses a correction, or gives the days as it would leave them. */
@@ -85,24 +100,38 @@ export async function proposeCorrection(
 /** Derives the days again, once the request is no longer pending. */
 export async function settleCorrection(
   stores: Stores,
-  employee: Employee,
+  employeeId: string,
   requested: RequestedCorrection,
+  approved: boolean,
 ): Promise<void> {
   const { requestId, correction } = requested;
-  const request = await stores.requests.byId(requestId);
-  const approved = request?.status === 'approved';
-  const punches = await punchesNear(stores, employee.id, requested);
+  const punches = await punchesNear(stores, employeeId, requested);
   if (approved) {
     await stores.attendance.withdraw(correction.setAside, requestId);
   }
-  await applyChange(stores, employee.id, {
+  await applyChange(stores, employeeId, {
     before: withProposalStatus(punches, requestId, 'pending'),
     after: approved ? asApproved(punches, requestId, correction) : punches,
   });
 }
 
+/** The days that a stored correction touches, without it and with it approved. */
+export async function daysAlteredBy(
+  stores: Stores,
+  employeeId: string,
+  requested: RequestedCorrection,
+): Promise<{ before: Day[]; after: Day[] }> {
+  const { requestId, correction } = requested;
+  const punches = await punchesNear(stores, employeeId, requested);
+  const withdrawn = await stores.attendance.withdrawnBy(requestId);
+  return changedDays(
+    withoutCorrection(punches, requestId, withdrawn),
+    asApproved(punches, requestId, correction),
+  );
+}
+
 /** The punches of every day that a stored correction can alter. */
-export async function punchesNear(
+async function punchesNear(
   stores: Stores,
   employeeId: string,
   { requestId, correction }: RequestedCorrection,

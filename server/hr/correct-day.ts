@@ -7,7 +7,11 @@ import { minutesBetween } from '@lerem/core/time/units';
 import { z } from 'zod';
 import { beginRequest } from '../approvals/submission';
 import { FIRST_MARGIN, periodOf, punchesOf } from '../attendance/revise';
-import { previewCorrection, proposeCorrection } from '../corrections/service';
+import {
+  employeeOn,
+  previewCorrection,
+  proposeCorrection,
+} from '../corrections/service';
 import { decideGeneralRequest } from '../requests/decide';
 import { filledIn } from '../requests/open';
 import { describeDays, type Action, type Context } from './action';
@@ -28,8 +32,9 @@ const dayCorrection = z.object({
 
 /** Made as a request and approved at once, so that the employee sees it and why. */
 export const correctDay: Action = async (context, args) => {
-  const { stores, employee, now } = context;
+  const { stores, now } = context;
   const { day, reason, add, remove } = dayCorrection.parse(args);
+  const employee = await employeeOn(stores, context.employee, day);
   const change = await notYetSo(
     context,
     correction.parse({

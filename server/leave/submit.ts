@@ -37,6 +37,9 @@ export async function submitLeave(
     const sent = { ...form, attachmentId: form.attachmentId ?? null };
     return answerResend(stores, employee, sent, earlier);
   }
+  if (await stores.requests.byId(form.id)) {
+    refuseTakenId();
+  }
   const { problem, days, dates, type } = await quoteFor(stores, employee, form);
   if (problem) {
     throw new ApiError(problem, REFUSALS[problem]);

@@ -2,6 +2,7 @@ import type { GeneralRequest } from '@lerem/core/api/requests';
 import { sql as raw } from 'kysely';
 import {
   postgresDecidableStore,
+  selectRequests,
   type RequestTable,
 } from '../approvals/postgres-store';
 import type { Sql } from '../database/sql';
@@ -15,6 +16,14 @@ const TABLE: RequestTable = {
 export function postgresRequestStore(sql: Sql): RequestStore {
   return {
     ...postgresDecidableStore<GeneralRequest>(sql, TABLE),
+
+    decidedByHr: employeeId =>
+      selectRequests(
+        sql,
+        TABLE,
+        raw`where r.employee_id = ${employeeId} and r.decider_id is null
+          and r.status in ('approved', 'rejected')`,
+      ),
 
     async add(request) {
       const { numInsertedOrUpdatedRows } = await sql

@@ -3,8 +3,12 @@ import {
   type GeneralRequest,
   type RequestForm,
 } from '@lerem/core/api/requests';
-import { answerResend } from '../approvals/submission';
-import { previewCorrection, proposeCorrection } from '../corrections/service';
+import { answerResend, refuseTakenId } from '../approvals/submission';
+import {
+  employeeOn,
+  previewCorrection,
+  proposeCorrection,
+} from '../corrections/service';
 import type { Stores } from '../database/database';
 import type { Employee } from '../employees/store';
 import { ApiError } from '../http/api-error';
@@ -22,23 +26,22 @@ export async function submitRequest(
     const sent = filledIn(dated(form, earlier.forDate));
     return answerResend(stores, employee, sent, earlier);
   }
+  if (await stores.leave.byId(form.id)) {
+    refuseTakenId();
+  }
   const { id: requestId, correction } = form;
   if (!correction) {
     return openRequest(stores, employee, form, now);
   }
-  const { firstDate } = await previewCorrection(
-    stores,
-    employee,
-    correction,
-    now,
-  );
+  const owner = await employeeOn(stores, employee, form.forDate);
+  const { firstDate } = await previewCorrection(stores, owner, correction, now);
   const request = await openRequest(
     stores,
     employee,
     dated(form, firstDate),
     now,
   );
-  await proposeCorrection(stores, employee, { requestId, correction }, now);
+  await proposeCorrection(stores, owner, { requestId, correction }, now);
   return request;
 }
 

@@ -12,7 +12,7 @@ import { monthRange } from '@lerem/core/time/dates';
 import { reviewPunch } from '@lerem/server/attendance/review';
 import { decideGeneralRequest } from '@lerem/server/requests/decide';
 import { submitRequest } from '@lerem/server/requests/submit';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { freshPortrait } from '../../dev/portraits/portraits';
 import { at, forgottenOut, hireWorker, north } from '../support/attendance';
 import { describeContract } from '../support/contract';
@@ -37,6 +37,17 @@ describeContract('corrections', world => {
   const review = (employeeId, punchId, outcome) =>
     world.deps.db.forEmployee(employeeId, stores =>
       reviewPunch(stores, punchId, outcome, { by: 'hr' }, world.clock.now()),
+    );
+
+  const decideAsHr = ({ id, employeeId }, status) =>
+    world.deps.db.forEmployee(employeeId, stores =>
+      decideGeneralRequest(
+        stores,
+        id,
+        'hr',
+        { status, comment: 'Gate log' },
+        world.clock.now(),
+      ),
     );
 
   it('ends a forgotten shift at once, and pays it once approved', async () => {
@@ -249,6 +260,95 @@ describeContract('corrections', world => {
     await review(me.id, id, 'set_aside');
     expect(await days()).toMatchObject([
       { totalMinutes: 0, punches: [{ review: 'set_aside' }, {}] },
+    ]);
+  });
+
+  describe('of a day that is with HR', () => {
+    const MOCKED = { evidence: { mocked: true } };
+    const again = id => ({
+      add: [{ kind: 'in', time: at('08:00') }],
+      setAside: [id],
+    });
+
+    async function workedMorning(options = {}) {
+      const worker = await hireWorker(world);
+      const { id } = await worker.punch('in', '08:00', options);
+      await worker.punch('out', '12:00');
+      const approve = request =>
+        worker.manager.send(decideRequest, deciding(request, 'approved'));
+      return { ...worker, id, approve };
+    }
+
+    it.each([
+      ['replaces', again],
+      ['steps around', () => ({ add: [{ kind: 'in', time: at('08:01') }] })],
+    ])(
+      'keeps a manager from approving one that %s a held punch, until HR accepts it',
+      async (_, change) => {
+        const { me, id, correct, approve, days } = await workedMorning(MOCKED);
+        const request = await correct(change(id));
+
+        expect((await approve(request)).code).toBe('correction_with_hr');
+        expect(await days()).toMatchObject([{ segments: [{ held: true }] }]);
+
+        await review(me.id, id, 'accepted');
+        expect((await approve(request)).status).toBe(200);
+      },
+    );
+
+    it('lets only HR pay a punch that HR set aside', async () => {
+      const { me, id, correct, approve, days } = await workedMorning();
+      const request = await correct(again(id));
+      await review(me.id, id, 'set_aside');
+
+      expect((await approve(request)).code).toBe('correction_with_hr');
+      expect(await days()).toMatchObject([{ totalMinutes: 0 }]);
+
+      await decideAsHr(request, 'approved');
+      expect(await days()).toMatchObject([{ totalMinutes: 240 }]);
+    });
+
+    it.each([
+      ['approved', id => ({ setAside: [id] })],
+      ['rejected', () => ({ add: [{ kind: 'in', time: at('07:00') }] })],
+    ])(
+      'does not let a manager undo a correction that HR %s',
+      async (status, change) => {
+        const { id, correct, approve } = await workedMorning();
+        await decideAsHr(await correct(change(id)), status);
+
+        const request = await correct({
+          add: [{ kind: 'in', time: at('07:00') }],
+        });
+
+        expect((await approve(request)).code).toBe('correction_with_hr');
+      },
+    );
+
+    it('still lets a manager reject one, and approve another day’s', async () => {
+      const { manager, id, correct, approve } = await workedMorning(MOCKED);
+      const rejection = deciding(await correct(again(id)), 'rejected', 'No');
+
+      expect((await manager.send(decideRequest, rejection)).status).toBe(200);
+      expect((await approve(await correct({ add: MISSED_DAY }))).status).toBe(
+        200,
+      );
+    });
+  });
+
+  it('keeps a corrected day in the zone that it was worked in', async () => {
+    const { me, manager, punch, days } = await hireWorker(world);
+    const { id } = await punch('in', '20:00');
+    await punch('out', '23:00');
+    await world.hr.updateEmployee(me.id, { timezone: 'Asia/Tokyo' });
+    const request = await sendRequest(me, {
+      type: 'attendance_correction',
+      forDate: '2027-03-07',
+      correction: { add: [{ kind: 'in', time: at('19:00') }], setAside: [id] },
+    });
+    await manager.call(decideRequest, deciding(request, 'approved'));
+    expect(await days()).toMatchObject([
+      { date: '2027-03-07', timezone: 'Asia/Baghdad', totalMinutes: 240 },
     ]);
   });
 

@@ -1,3 +1,4 @@
+import { createLeave } from '@lerem/core/api/leave';
 import { getMe } from '@lerem/core/api/me';
 import {
   cancelRequest,
@@ -116,6 +117,19 @@ describeContract('general requests', world => {
         body: { ...body, correction: undefined },
       }),
     ).toBe('id_taken');
+  });
+
+  it('never gives one id to both leave and a general request', async () => {
+    const { me, ask, form } = await hireTeam(world);
+    const [leave, request] = [await ask('2027-03-08'), await sendRequest(me)];
+
+    expect([
+      await me.refusal(createRequest, requestForm({ id: leave.id })),
+      await me.refusal(
+        createLeave,
+        form('2027-03-09', '2027-03-09', { id: request.id }),
+      ),
+    ]).toEqual(['id_taken', 'id_taken']);
   });
 
   it('gives an id to only one of two people who send it at once', async () => {

@@ -174,16 +174,23 @@ it('never alters a closed month, and pays the difference once', async () => {
   ]);
 });
 
-it('moves no past day when the time zone changes', async () => {
+it('moves no past day, nor its corrections, when the time zone changes', async () => {
   const dara = await hire();
   await schedule(dara, '08:00', '16:00', '08-02', '08-02');
-  await work(dara, '08-02 08:00', '08-02 16:00');
+  const clockIn = await work(dara, '08-02 08:00', '08-02 16:00');
   await hr.sql(
     `update employees set timezone = 'Asia/Tokyo' where id = $1`,
     dara.id,
   );
   expect(await daily(dara, 'date, worked_minutes, late_minutes')).toEqual([
     ['2026-08-02', 480, 0],
+  ]);
+
+  await hr.sql(
+    `call correct_day('${dara.email}', '2026-08-02', 'Gate log', 'in 07:30', '{${clockIn}}')`,
+  );
+  expect(await daily(dara, 'date, worked_minutes')).toEqual([
+    ['2026-08-02', 510],
   ]);
 });
 
