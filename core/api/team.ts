@@ -37,6 +37,8 @@ const boardMember = locatedMember.extend({
   situation: z.enum(SITUATIONS),
   /** When the present state began. */
   since: instant.nullable(),
+  /** Their segment has been open for more than 16 hours. */
+  forgotten: z.boolean(),
   /** The start of the shift that was missed, or is still to come. */
   dueAt: instant.nullable(),
   lateMinutes: z.number(),

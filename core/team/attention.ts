@@ -1,6 +1,4 @@
 import type { BoardMember } from '../api/team';
-import { LONG_SEGMENT_MS } from '../attendance/days';
-import { MINUTE } from '../time/units';
 
 const WORRYING: BoardMember['situation'][] = [
   'no_punch',
@@ -13,18 +11,13 @@ export function isWorrying({ situation }: BoardMember): boolean {
   return WORRYING.includes(situation);
 }
 
-export function forgotToClockOut({
-  state,
-  totalMinutes,
-}: BoardMember): boolean {
-  return state !== 'off' && totalMinutes * MINUTE > LONG_SEGMENT_MS;
-}
+export const forgotToClockOut = (member: BoardMember) => member.forgotten;
 
 /** Lifts those with a flag to just under those whose situation needs attention. */
 export function attentionFirst(board: readonly BoardMember[]): BoardMember[] {
   const needsAttention = (member: BoardMember) =>
     isWorrying(member) ||
-    forgotToClockOut(member) ||
+    member.forgotten ||
     member.flags.length > 0 ||
     member.sharedFace;
   return [

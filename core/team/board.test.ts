@@ -119,6 +119,15 @@ describe('someone on shift', () => {
     ).toBe('on_site');
   });
 
+  it('has forgotten to clock out after 16 hours, even on a break', () => {
+    const punches = [
+      punch('in', '01-09 08:00'),
+      punch('break_start', '01-09 12:00'),
+    ];
+    expect(member('00:00', punches, {}).forgotten).toBe(false);
+    expect(member('00:01', punches, {}).forgotten).toBe(true);
+  });
+
   it('keeps the minutes and lateness of a night shift after midnight', () => {
     expect(
       member('01:00', [punch('in', '01-09 22:30')], NIGHT, seen('00:59', 0)),

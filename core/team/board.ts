@@ -71,6 +71,7 @@ function boardMember(report: Report, now: number): BoardMember {
     timezone: report.timezone,
     state: status.state,
     since: status.since,
+    forgotten: status.state !== 'off' && status.forgotten,
     point:
       running && point
         ? { lat: point.lat, lng: point.lng, recordedAt: point.recordedAt }
