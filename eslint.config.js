@@ -16,7 +16,6 @@ const FLOORS = [
   'services',
   'i18n',
   'themes',
-  'constants',
   'types',
 ].map(floor => `src/${floor}`);
 

@@ -10,7 +10,7 @@ const DEBIAN_SOCKETS = '/var/run/postgresql';
 const MACOS_SOCKETS = '/tmp';
 
 /** The server's own `postgres` database; the one in DATABASE_URL is left alone. */
-export function serverUrl(): string {
+function serverUrl(): string {
   const sockets = existsSync(DEBIAN_SOCKETS) ? DEBIAN_SOCKETS : MACOS_SOCKETS;
   const url = readDatabaseUrl({
     DATABASE_URL: process.env.DATABASE_URL || `postgres:///?host=${sockets}`,
