@@ -19,7 +19,7 @@ export type Shift = z.infer<typeof shift>;
 export const calendar = z.object({
   shifts: z.array(shift),
   holidays: z.array(z.object({ date, name: localName })),
-  /** One entry for each charged date of approved leave. */
+  /** The working days of approved leave: those it charged, and any scheduled since. */
   leave: z.array(
     z.object({
       date,

@@ -1,7 +1,9 @@
 import type { Calendar } from '@lerem/core/api/calendar';
+import { rangeOf } from '@lerem/core/leave/quote';
 import { shiftInstants } from '@lerem/core/schedule/shifts';
 import { isWithin, type DateRange } from '@lerem/core/time/dates';
 import type { CalendarStore, Scheduled } from '@lerem/server/calendar/store';
+import type { StoredLeave } from '@lerem/server/leave/store';
 import type { Memory } from './memory';
 
 export function memoryCalendarStore(memory: Memory): CalendarStore {
@@ -16,8 +18,18 @@ export function memoryCalendarStore(memory: Memory): CalendarStore {
         .filter(({ date }) => isWithin(date, range))
         .sort((a, b) => a.date.localeCompare(b.date));
 
+    const own = shifts.filter(each => each.employeeId === employee.id);
+    const workdays = own
+      .map(({ date }) => date)
+      .filter(date => !holidays.some(holiday => holiday.date === date));
+    const datesOff = (leave: StoredLeave) =>
+      new Set([
+        ...leave.chargedDates,
+        ...workdays.filter(date => isWithin(date, rangeOf(leave))),
+      ]);
+
     return {
-      shifts: inRange(shifts.filter(each => each.employeeId === employee.id))
+      shifts: inRange(own)
         .map(({ id, siteId, date, startTime, endTime }) => ({
           id,
           siteId,
@@ -32,9 +44,15 @@ export function memoryCalendarStore(memory: Memory): CalendarStore {
       leave: inRange(
         taken
           .filter(({ status }) => status === 'approved')
-          .flatMap(({ id: requestId, chargedDates, typeName, halfDay }) =>
-            chargedDates.map(date => ({ date, requestId, typeName, halfDay })),
-          ),
+          .flatMap(leave => {
+            const { id: requestId, typeName, halfDay } = leave;
+            return Array.from(datesOff(leave), date => ({
+              date,
+              requestId,
+              typeName,
+              halfDay,
+            }));
+          }),
       ),
     };
   }

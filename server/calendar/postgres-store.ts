@@ -46,7 +46,12 @@ function calendarColumns({ from, to }: DateRange) {
     select coalesce(json_agg(leave order by date), '[]') from (
       select date, id as "requestId", half_day as "halfDay",
         (select name from leave_types where id = leave_type_id) as "typeName"
-      from leave_requests, unnest(charged_dates) date
+      from leave_requests, lateral (
+        select unnest(charged_dates) as date
+        union select date from shift_assignments shift
+        where employee_id = e.id and date between start_date and end_date
+          and not exists (select from holidays where date = shift.date)
+      ) day
       where employee_id = e.id and status = 'approved'
         and end_date >= ${from} and date between ${from} and ${to}
     ) leave

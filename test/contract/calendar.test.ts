@@ -60,4 +60,20 @@ describeContract('the calendar', world => {
       })),
     );
   });
+
+  it('counts a shift that is later put inside approved leave as leave', async () => {
+    const { me, manager, ask, schedule } = await hireTeam(world);
+    const thursdayToSunday = await ask('2027-03-11', '2027-03-14');
+    await manager.call(decideLeave, deciding(thursdayToSunday, 'approved'));
+    await schedule(['2027-03-13']);
+
+    const { leave } = await me.call(getCalendar, {
+      query: { month: '2027-03' },
+    });
+    expect(leave.map(({ date }) => date)).toEqual([
+      '2027-03-11',
+      '2027-03-13',
+      '2027-03-14',
+    ]);
+  });
 });
