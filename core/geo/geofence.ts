@@ -14,7 +14,7 @@ export interface Place extends Coordinates {
   accuracyM: number;
 }
 
-export interface FenceResult {
+interface FenceResult {
   /** The nearest site whose fence holds the place, or else the nearest fence. */
   site: Site;
   inside: boolean;

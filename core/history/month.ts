@@ -10,7 +10,7 @@ import { dateInZone } from '../time/zones';
 import { minutesSoFar } from './findings';
 import { noteOf, type DayNote } from './note';
 
-export interface MonthFacts {
+interface MonthFacts {
   month: string;
   days: readonly Day[];
   calendar: Calendar;

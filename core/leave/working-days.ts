@@ -12,7 +12,7 @@ export interface Roster {
   holidays: string[];
 }
 
-export interface WorkingDays {
+interface WorkingDays {
   dates: string[];
   /** The range runs past the schedule, so its last weekdays were repeated. */
   projected: boolean;

@@ -13,7 +13,7 @@ export type Reminder =
   | { kind: 'long_segment'; at: number; clockedInAt: number }
   | { kind: 'shift_start' | 'shift_end'; at: number; shift: Shift };
 
-export interface ReminderFacts {
+interface ReminderFacts {
   /** The start of the running segment, or null when off shift. */
   clockedInAt: number | null;
   calendar: Calendar;

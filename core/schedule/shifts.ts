@@ -3,7 +3,7 @@ import { addDays } from '../time/dates';
 import { minutesBetween, toIso } from '../time/units';
 import { instantInZone } from '../time/zones';
 
-export type ShiftInstants = Pick<Shift, 'startsAt' | 'endsAt'>;
+type ShiftInstants = Pick<Shift, 'startsAt' | 'endsAt'>;
 
 type WallTimes = Pick<Shift, 'startTime' | 'endTime'>;
 

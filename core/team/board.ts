@@ -16,7 +16,7 @@ export interface SeenPoint extends Place {
 }
 
 /** What is known of one report. */
-export interface Report {
+interface Report {
   employeeId: string;
   name: string;
   timezone: string;

@@ -15,7 +15,7 @@ interface PayslipRow extends Payslip {
 }
 
 /** HR's tables. */
-export interface MemoryCompany {
+interface MemoryCompany {
   employees: EmployeeRow[];
   sites: Site[];
   shifts: (NewShift & { id: string })[];

@@ -9,7 +9,7 @@ export interface Outcome {
 }
 
 /** A request's place in time order. */
-export type Place = Pick<Decidable, 'id' | 'createdAt'>;
+type Place = Pick<Decidable, 'id' | 'createdAt'>;
 
 export function oldestFirst(one: Place, other: Place): number {
   return (

@@ -9,7 +9,7 @@ export interface Command {
 }
 
 /** Exactly one of these names whom a command is about. */
-export interface Target {
+interface Target {
   employeeId?: string;
   requestId?: string;
   punchId?: string;

@@ -3,7 +3,7 @@ import type { News } from '@lerem/core/api/notifications';
 /** Carries the id of each employee who gets a notification. */
 export const NOTIFICATION_CHANNEL = 'notifications';
 
-export interface NewNotification {
+interface NewNotification {
   employeeId: string;
   refId: string;
   news: News;

@@ -7,7 +7,7 @@ import {
 
 export type Input<E extends Endpoint> = Partial<Sent<E>> & { photo?: Buffer };
 
-export interface Reply {
+interface Reply {
   status: number;
   headers: Headers;
   /** Parsed if it is JSON, else a Buffer. */

@@ -17,7 +17,7 @@ export function sundayToThursday(range: DateRange): string[] {
   return datesIn(range).filter(date => weekdayOf(date) <= 4);
 }
 
-export interface TeamOptions {
+interface TeamOptions {
   entitledDays?: number;
   allowHalfDay?: boolean;
   shiftDates?: string[];
