@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { day, faceStatus, punchKind } from '../attendance/model';
+import { correction } from './corrections';
 import { endpoint } from './endpoint';
 import { byMonth, date, id, instant, place, text } from './fields';
 import { MAX_DETAILS } from './requests';
@@ -42,7 +43,11 @@ export const proposedPunch = z.object({
   kind: punchKind,
   deviceTime: instant,
   createdOffline: z.boolean().default(false),
-  proposal: z.object({ proposedAt: instant, note: text(MAX_DETAILS) }),
+  proposal: z.object({
+    proposedAt: instant,
+    note: text(MAX_DETAILS),
+    refusedPunchId: correction.shape.refusedPunchId,
+  }),
 });
 export type ProposedPunch = z.infer<typeof proposedPunch>;
 
