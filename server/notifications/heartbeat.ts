@@ -1,8 +1,8 @@
-import { SECOND } from '@lerem/core/time/units';
+import { MINUTE } from '@lerem/core/time/units';
 import type { WebSocket } from 'ws';
 
-/** Proxies commonly close a connection after a silent minute. */
-export const HEARTBEAT_MS = 50 * SECOND;
+/** A ping wakes the phone's radio. Mobile networks allow about five silent minutes. */
+export const HEARTBEAT_MS = 4 * MINUTE;
 
 /** Pings the phone, and drops it once a ping goes unanswered. */
 export function keepAlive(socket: WebSocket): void {
