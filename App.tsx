@@ -47,6 +47,9 @@ export function App({ device }: { device: Device }) {
     if (launch) {
       void device.lifecycle.hideSplash();
     }
+    if (launch !== 'failed') {
+      launch?.services.drawn.set(true);
+    }
   }, [device, launch]);
 
   if (!launch) {

@@ -37,7 +37,6 @@ export function useCorrectionForm({
   punches,
   suggestion,
   punchId: disputedId,
-  refusedPunchId,
 }: DayToCorrect) {
   const { t } = useTranslation();
   const toast = useToast();
@@ -151,7 +150,7 @@ export function useCorrectionForm({
             title: titleOf(correction),
             details,
             forDate: day.date,
-            correction: { ...correction, refusedPunchId },
+            correction,
           });
     }),
   };

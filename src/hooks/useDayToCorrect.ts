@@ -23,14 +23,12 @@ export interface DayToCorrect {
   suggestion: Draft;
   /** The punch that the employee set out to correct. */
   punchId?: string;
-  refusedPunchId?: string;
 }
 
 export function useDayToCorrect({
   date,
   add,
   punchId,
-  refusedPunchId,
 }: StackParams['Correction']): Remote<DayToCorrect> {
   const { clock } = useDevice();
   const { timezone } = useProfile();
@@ -83,7 +81,6 @@ export function useDayToCorrect({
       punches: punchesOf(days),
       suggestion: suggest(),
       punchId,
-      refusedPunchId,
     },
   };
 }

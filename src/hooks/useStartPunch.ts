@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { PunchKind } from '@lerem/core/attendance/model';
 import type { ShiftStatus } from '@lerem/core/attendance/status';
+import { useAccount } from './useAccount';
 import { useProfile } from './useProfile';
 import { useDevice } from './useRuntime';
 
@@ -10,6 +11,7 @@ export function useStartPunch(status: ShiftStatus | undefined) {
   const navigation = useNavigation();
   const { permissions } = useDevice();
   const { faceEnrolled } = useProfile();
+  const { introduction } = useAccount();
   const [askingWhen, setAskingWhen] = useState(false);
   const forgotten = status?.state !== 'off' && status?.forgotten;
 
@@ -19,7 +21,9 @@ export function useStartPunch(status: ShiftStatus | undefined) {
       permissions.check('location'),
     ]);
     if (!faceEnrolled) {
-      navigation.navigate('Privacy');
+      navigation.navigate(
+        introduction.read() === 'finished' ? 'Enrollment' : 'Privacy',
+      );
     } else if (statuses.includes('denied')) {
       navigation.navigate('Permissions', { punch: kind });
     } else {

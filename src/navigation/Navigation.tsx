@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { ToastProvider } from '../components/feedback/ToastProvider';
 import { Appearance } from '../components/layout/Appearance';
 import { usePreferences } from '../hooks/usePreferences';
+import { useRuntime } from '../hooks/useRuntime';
 import { useSession } from '../hooks/useSession';
 import { THEMES } from '../themes/themes';
 import { Screens } from './Screens';
@@ -13,6 +14,9 @@ export function Navigation() {
   const session = useSession();
   const { theme, rightToLeft } = usePreferences();
   const profile = session.status === 'signed_in' ? session.profile : null;
+  const account = useRuntime().services.account.get();
+  const isFirstRun =
+    profile?.faceEnrolled === false && !account?.introduction.read();
   const appearance = {
     theme: THEMES[theme],
     direction: rightToLeft ? 'rtl' : 'ltr',
@@ -24,7 +28,7 @@ export function Navigation() {
           // No screen outlives the person whom it was opened for.
           key={profile?.id ?? session.status}
           {...appearance}
-          initialState={profile?.faceEnrolled === false ? FIRST_RUN : undefined}
+          initialState={isFirstRun ? FIRST_RUN : undefined}
           documentTitle={{ enabled: false }}
         >
           <Screens status={session.status} />

@@ -9,6 +9,7 @@ import { CountBadge } from '../components/badges/CountBadge';
 import { Touchable } from '../components/buttons/Touchable';
 import { Icon } from '../components/icons/Icon';
 import { Text } from '../components/text/Text';
+import { TIGHT_TEXT_SCALE } from '../themes/metrics';
 import type { TabParams } from '../types/navigation';
 
 const ICONS = {
@@ -43,7 +44,12 @@ export function TabButton({ name, selected, waiting, onPress }: Props) {
       onPress={onPress}
       style={styles.button}
     >
-      <Icon icon={ICONS[name]} tone={tone} size={22} />
+      <Icon
+        icon={ICONS[name]}
+        tone={tone}
+        size={22}
+        maxScale={TIGHT_TEXT_SCALE}
+      />
       <Text
         variant="caption"
         weight={selected ? 'bold' : 'regular'}

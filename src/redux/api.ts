@@ -22,6 +22,7 @@ const TAGS = [
   'Requests',
   'Approvals',
   'Payslips',
+  'Documents',
   'Notifications',
   'Team',
   'Passkeys',

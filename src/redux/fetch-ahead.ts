@@ -1,6 +1,6 @@
 import { monthsIn, offlineRange } from '@lerem/core/sync/offline-range';
-import { addDays } from '@lerem/core/time/dates';
-import { HOUR, MINUTE } from '@lerem/core/time/units';
+import { addDays, monthOf } from '@lerem/core/time/dates';
+import { DAY, HOUR, MINUTE } from '@lerem/core/time/units';
 import type { Account } from '../services/account';
 import { every } from '../services/timing';
 import { stopAll, whenOn } from '../services/watched';
@@ -19,6 +19,7 @@ import type { Store } from './store';
 const ALWAYS = 0;
 const RECENT_MS = 15 * MINUTE;
 const SETTLED_MS = 12 * HOUR;
+const PAST_MS = 7 * DAY;
 
 const BY_AGE_ONLY = {
   forceRefetch: false,
@@ -97,23 +98,25 @@ function subscribe({ dispatch }: Store, date: string) {
   const range = offlineRange(date);
   const near = monthsIn({ from: date, to: addDays(date, 1) });
 
+  const usualAge = (month: string) =>
+    month < monthOf(date) ? PAST_MS : SETTLED_MS;
   return [
     ...hold(ALWAYS, [
       dispatch(today.initiate(undefined, BY_AGE_ONLY)),
       dispatch(profile.initiate(undefined, BY_AGE_ONLY)),
     ]),
-    ...monthsIn(range).flatMap(month =>
-      hold(near.includes(month) ? RECENT_MS : SETTLED_MS, [
+    ...monthsIn(range).flatMap(month => [
+      ...hold(near.includes(month) ? RECENT_MS : usualAge(month), [
         dispatch(calendar.initiate(month, BY_AGE_ONLY)),
       ]),
-    ),
-    ...hold(RECENT_MS, [dispatch(balances.initiate(undefined, BY_AGE_ONLY))]),
-    ...hold(SETTLED_MS, [
       // Today's answer keeps the latest days of history fresh. The coming
       // month is still empty, but it may begin while the phone has no signal.
-      ...monthsIn(range).map(month =>
+      ...hold(usualAge(month), [
         dispatch(history.initiate(month, BY_AGE_ONLY)),
-      ),
+      ]),
+    ]),
+    ...hold(SETTLED_MS, [
+      dispatch(balances.initiate(undefined, BY_AGE_ONLY)),
       dispatch(payslips.initiate(undefined, BY_AGE_ONLY)),
       dispatch(leaveList.initiate(undefined, BY_AGE_ONLY)),
       dispatch(requestList.initiate(undefined, BY_AGE_ONLY)),

@@ -1,8 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import { getTeamBoard } from '@lerem/core/api/team';
 import { addMonths } from '@lerem/core/time/dates';
 import { DAY, HOUR, MINUTE, toMs } from '@lerem/core/time/units';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import type { App } from '../../test/fakes/app';
+import { createFakeDevice } from '../../test/fakes/device';
+import { createLife } from '../../test/fakes/life';
 import { isDead, works } from '../../test/fakes/network';
 import { employeeWithPhone, openPhone } from '../../test/fakes/test-phone';
 import { START } from '../../test/support/clock';
@@ -13,6 +16,7 @@ import { attendanceApi } from './endpoints/attendance';
 import { notificationsApi } from './endpoints/notifications';
 import { MAX_KEPT_ANSWERS } from './kept-answers';
 import { selectMonthDays } from './month-days';
+import { startRuntime } from './runtime';
 
 const { history, today } = attendanceApi.endpoints;
 
@@ -59,12 +63,41 @@ describeOn('memory', 'offline reads', world => {
       return network.calls.map(call => call.name.slice(5)).sort();
     }
     expect(await callsAfter(MINUTE)).toEqual(['me', 'today']);
-    expect(await callsAfter(20 * MINUTE)).toEqual([
-      'balances',
-      'calendar',
-      'me',
-      'today',
-    ]);
+    expect(await callsAfter(20 * MINUTE)).toEqual(['calendar', 'me', 'today']);
+  });
+
+  it('leave past months alone for a week', async () => {
+    const { phone, handset } = await employeeWithPhone(world);
+    async function monthsFetchedAfter(ms: number) {
+      await phone.relaunch(ms);
+      const state = phone.app.store.getState();
+      return ['2027-02', '2027-03'].filter(
+        month =>
+          history.select(month)(state).fulfilledTimeStamp ===
+          handset.clock.now(),
+      );
+    }
+    expect(await monthsFetchedAfter(DAY)).toEqual(['2027-03']);
+    expect(await monthsFetchedAfter(6 * DAY)).toEqual(['2027-02', '2027-03']);
+  });
+
+  it('give Today its state with no call before the first screen is drawn', async () => {
+    const { phone, handset } = await employeeWithPhone(world);
+    phone.app.kill();
+    const device = createFakeDevice(handset, createLife());
+    // Every call begins by asking this.
+    const isConnected = vi.spyOn(device.network, 'isConnected');
+    const { services, stop } = await startRuntime(device);
+    onTestFinished(stop);
+    isConnected.mockClear();
+    await setImmediate();
+    expect(services.signedIn().ledger.status.get()?.state).toBe('off');
+    expect(isConnected).not.toHaveBeenCalled();
+
+    phone.network.calls.length = 0;
+    services.drawn.set(true);
+    await phone.settle();
+    expect(phone.network.callsTo('GET /today')).toHaveLength(1);
   });
 
   it('move on at the employee’s midnight, into a new month', async () => {

@@ -3,10 +3,13 @@ import { keepProfileLanguage } from './language/profile-language';
 import { startPush } from './push/push';
 import { startReminders } from './reminders/reminders';
 import type { SignedIn } from './session/signed-in';
+import { cacheKey } from './storage/cache';
+import { slot } from './storage/slot';
 import { openPointQueue } from './sync/point-queue';
 import { openPunchQueue } from './sync/punch-queue';
 import { startSync } from './sync/sync';
 import { watchSync } from './sync/sync-view';
+import { keepStopNotice } from './tracking/stop-notice';
 import { startTracker } from './tracking/tracker';
 import { stopAll } from './watched';
 
@@ -36,8 +39,14 @@ export function startAccount(employee: SignedIn) {
     ledger,
     tracker,
     latestNews: push.latest,
+    /** How far they have come through the pages before enrollment. */
+    introduction: slot<'begun' | 'finished'>(
+      storage,
+      cacheKey(employeeId, 'introduction'),
+    ),
     stop: stopAll([
       tracker.stop,
+      keepStopNotice(employee, tracker.status),
       sync.stop,
       ledger.stop,
       push.stop,

@@ -3,7 +3,7 @@ import type { Device, KeyValueStore } from '../types/device';
 import type { ServerClock } from './api/server-clock';
 import type { Transport } from './api/transport';
 import type { SharedWatch } from './tracking/shared-watch';
-import type { Watched } from './watched';
+import type { Settable, Watched } from './watched';
 
 /** The preferences that services act on. */
 export interface Choices {
@@ -20,6 +20,8 @@ export interface Phone extends Choices {
   position: SharedWatch;
   online: Watched<boolean>;
   foreground: Watched<boolean>;
+  /** The first screen is up. Nothing uses the network before that. */
+  drawn: Settable<boolean>;
   /** Reports a bug, and ignores the failures of normal use. */
   report(error: unknown): void;
 }

@@ -22,15 +22,17 @@ export async function startServices(
   const serverClock = createServerClock(device.clock, storage);
   const online = watched(true);
   const foreground = watched(true);
+  const drawn = watched(false);
   const phone: Phone = {
     ...choices,
     device,
     storage,
     serverClock,
-    transport: createTransport(device, serverClock),
+    transport: createTransport(device, serverClock, drawn),
     position: shareWatch(device.position, serverClock),
     online,
     foreground,
+    drawn,
     report: error => reportError(device, error),
   };
 

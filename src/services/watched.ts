@@ -43,6 +43,15 @@ export function whenOn(
   return flag.subscribe(() => flag.get() && listener());
 }
 
+export function untilOn(flag: Watched<boolean>): Promise<void> {
+  return new Promise(resolve => {
+    const stop = whenOn(flag, () => {
+      stop();
+      resolve();
+    });
+  });
+}
+
 export function stopAll(stops: readonly Unsubscribe[]): Unsubscribe {
   return () => stops.forEach(stop => stop());
 }

@@ -30,7 +30,7 @@ export interface Device {
 
 export type Unsubscribe = () => void;
 
-export interface DeviceInfo {
+interface DeviceInfo {
   apiUrl: string;
   platform: string;
   /** Such as "Pixel 8"; it names a passkey. */

@@ -7,6 +7,7 @@ export type FailureCode =
   | 'timeout'
   | 'storage_full'
   | 'camera_failed'
+  | 'wrong_state'
   | 'no_viewer'
   | 'cancelled';
 

@@ -35,7 +35,6 @@ export type StackParams = {
   Correction: {
     date: string;
     add?: { kind: PunchKind; time: string };
-    refusedPunchId?: string;
     punchId?: string;
   };
   Sharing: { date: string };

@@ -22,7 +22,7 @@ export type PunchRefusal =
 
 export interface PunchPlace {
   /** Null for a break away from every site. */
-  siteName: string | null;
+  site: { name: string; metresFromCentre: number } | null;
   accuracyM: number;
 }
 

@@ -26,6 +26,7 @@ export async function launchApp(
 ) {
   const life = createLife();
   const runtime = await startRuntime(alter(createFakeDevice(handset, life)));
+  runtime.services.drawn.set(true);
   const account = runtime.services.signedIn;
   const camera = (picture: Uint8Array) => fakeCamera(handset, life, picture);
 

@@ -31,8 +31,6 @@ export function only(name: string, route: Route): Route {
   return call => (call.name === name ? route(call) : works(call));
 }
 
-export type FakeNetwork = Awaited<ReturnType<typeof startNetwork>>;
-
 /** What lies between one phone and the server, on loopback. Set `route` to spoil it. */
 export async function startNetwork(serverUrl: () => string) {
   async function read(request: IncomingMessage): Promise<NetworkCall> {

@@ -81,7 +81,10 @@ test("works a shift through the phone's own entry", async () => {
   await screen.findByText('Face matched');
   await waitFor(() => {
     expect(service.state).toBe(android ? 'running' : 'stopped');
-    expect(tray.scheduled.size).toBe(1);
+    expect([...tray.scheduled.keys()].sort()).toEqual([
+      expect.stringMatching(/^long_segment/),
+      'sharing-stopped',
+    ]);
     expect([...disk.files.keys()]).toEqual([]);
   });
 

@@ -5,6 +5,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Screen } from '../../components/layout/Screen';
+import { useAccount } from '../../hooks/useAccount';
 import { useAskPermissions } from '../../hooks/useAskPermissions';
 import { useBusy } from '../../hooks/useBusy';
 import type { ScreenProps } from '../../types/navigation';
@@ -25,8 +26,10 @@ export function AskPermissionsScreen({
   const { t } = useTranslation();
   const askPermissions = useAskPermissions();
 
+  const { introduction } = useAccount();
   const [ask, busy] = useBusy(async () => {
     await askPermissions();
+    introduction.write('finished');
     if (route.params) {
       navigation.replace('Punch', { kind: route.params.punch });
     } else {

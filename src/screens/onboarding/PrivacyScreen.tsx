@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Radio from 'lucide-react-native/icons/radio';
 import ScanFace from 'lucide-react-native/icons/scan-face';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   PHOTO_RETENTION_DAYS,
@@ -10,6 +11,7 @@ import {
 } from '@lerem/core/retention';
 import { Button } from '../../components/buttons/Button';
 import { Screen } from '../../components/layout/Screen';
+import { useAccount } from '../../hooks/useAccount';
 import { useFormat } from '../../hooks/useFormat';
 import { useProfile } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../types/navigation';
@@ -27,6 +29,10 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   const { t } = useTranslation();
   const format = useFormat();
   const { faceEnrolled } = useProfile();
+  const { introduction } = useAccount();
+  useEffect(() => {
+    introduction.write(introduction.read() ?? 'begun');
+  }, [introduction]);
   const periods = {
     photoDays: format.days(PHOTO_RETENTION_DAYS),
     pointDays: format.days(POINT_RETENTION_DAYS),

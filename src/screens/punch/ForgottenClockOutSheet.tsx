@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Sheet } from '../../components/sheets/Sheet';
-import { ForgottenClockOutForm } from './ForgottenClockOutForm';
+import { ProposalForm } from './ProposalForm';
 
 interface Props {
   visible: boolean;
@@ -23,7 +23,7 @@ export function ForgottenClockOutSheet({
       title={t('forgotten.title')}
       body={t('forgotten.body')}
     >
-      <ForgottenClockOutForm onSent={onClose} />
+      <ProposalForm draft={{ kind: 'out' }} onSent={onClose} />
       {onClockOutNow && (
         <Button
           variant="outline"

@@ -59,7 +59,7 @@ function Locating({ accuracyM }: { accuracyM: number | null }) {
   );
 }
 
-function Located({ accuracyM, siteName }: PunchPlace) {
+function Located({ accuracyM, site }: PunchPlace) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -69,15 +69,21 @@ function Located({ accuracyM, siteName }: PunchPlace) {
         title={t('punch.located')}
         detail={t('punch.accuracy', { distance: format.distance(accuracyM) })}
       />
-      <Check
-        icon={CircleCheck}
-        title={
-          siteName
-            ? t('punch.inside', { site: format.isolate(siteName) })
-            : t('punch.away')
-        }
-        detail={t(siteName ? 'punch.insideHelp' : 'punch.awayHelp')}
-      />
+      {site ? (
+        <Check
+          icon={CircleCheck}
+          title={t('punch.inside', { site: format.isolate(site.name) })}
+          detail={t('punch.fromCentre', {
+            distance: format.distance(site.metresFromCentre),
+          })}
+        />
+      ) : (
+        <Check
+          icon={CircleCheck}
+          title={t('punch.away')}
+          detail={t('punch.awayHelp')}
+        />
+      )}
     </>
   );
 }

@@ -27,9 +27,7 @@ export function PunchConfirmation({
   const pending = punch.faceStatus === 'pending';
   const title = t(`punch.done.${punch.kind}`);
   const time = format.time(punch.deviceTime);
-  const site = place.siteName
-    ? format.isolate(place.siteName)
-    : t('punch.away');
+  const site = place.site ? format.isolate(place.site.name) : t('punch.away');
   const verdict = t(pending ? 'punch.pending' : 'punch.matched');
   useAnnouncement(format.list([title, time, site, verdict]));
   return (

@@ -9,12 +9,13 @@ import { Emblem } from '../../components/icons/Emblem';
 import { Sheet } from '../../components/sheets/Sheet';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
+import type { ProposalDraft } from '../../hooks/useProposalForm';
 import { useDevice } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../types/navigation';
 import type { PunchRefusal } from '../../types/punch';
-import { ForgottenClockOutForm } from './ForgottenClockOutForm';
 import { OutsideSiteDrawing } from './OutsideSiteDrawing';
+import { ProposalForm } from './ProposalForm';
 import { explainRefusal, REFUSAL_LOOKS } from './refusals';
 
 interface Props {
@@ -30,34 +31,40 @@ export function RefusalSheet({ kind, refusal, onRetry }: Props) {
   const navigation = useNavigation<ScreenProps<'Punch'>['navigation']>();
   const { clock, permissions } = useDevice();
   const status = useToday().data?.status;
-  const [forgot, setForgot] = useState(false);
-  const { icon, settings } = REFUSAL_LOOKS[refusal.reason];
+  const [refusedAt] = useState(() => clock.now());
+  const [draft, setDraft] = useState<ProposalDraft | null>(null);
+  const { icon, settings, needsServer } = REFUSAL_LOOKS[refusal.reason];
   const title = t(`refusal.${refusal.reason}.title`);
   const body = explainRefusal(refusal, format);
   useAnnouncement(format.list([title, body]));
 
   function askManager() {
-    const now = clock.now();
+    if (!needsServer) {
+      const refusedPunchId = 'punchId' in refusal ? refusal.punchId : undefined;
+      return setDraft({ kind, at: refusedAt, refusedPunchId });
+    }
     // A night shift's punches belong to the day on which it began.
     const date =
-      status && status.state !== 'off' ? status.in.date : format.dateOf(now);
+      status && status.state !== 'off'
+        ? status.in.date
+        : format.dateOf(refusedAt);
     navigation.replace('Correction', {
       date,
-      add: { kind, time: toIso(now) },
-      refusedPunchId: 'punchId' in refusal ? refusal.punchId : undefined,
+      add: { kind, time: toIso(refusedAt) },
     });
   }
 
   // The same sheet changes its content: iOS cannot open one while another closes.
-  if (forgot) {
+  if (draft) {
+    const forgot = draft.at === undefined;
     return (
       <Sheet
         visible
-        onClose={() => setForgot(false)}
-        title={t('forgotten.title')}
-        body={t('forgotten.body')}
+        onClose={() => setDraft(null)}
+        title={t(forgot ? 'forgotten.title' : `punchKind.${kind}`)}
+        body={t(forgot ? 'forgotten.body' : 'proposal.body')}
       >
-        <ForgottenClockOutForm onSent={navigation.goBack} />
+        <ProposalForm draft={draft} onSent={navigation.goBack} />
       </Sheet>
     );
   }
@@ -98,7 +105,7 @@ export function RefusalSheet({ kind, refusal, onRetry }: Props) {
           {kind === 'out' && (
             <TextButton
               label={t('forgotten.open')}
-              onPress={() => setForgot(true)}
+              onPress={() => setDraft({ kind })}
             />
           )}
         </>

@@ -15,6 +15,8 @@ interface RefusalLook {
   icon: Glyph;
   /** The page of the phone's settings that puts it right. */
   settings?: 'app' | 'location';
+  /** The phone cannot date or keep a proposed punch, so asking takes the server. */
+  needsServer?: true;
 }
 
 export const REFUSAL_LOOKS: Record<PunchRefusal['reason'], RefusalLook> = {
@@ -26,13 +28,13 @@ export const REFUSAL_LOOKS: Record<PunchRefusal['reason'], RefusalLook> = {
   location_imprecise: { icon: LocateOff },
   outside_site: { icon: MapPinOff },
   no_site: { icon: MapPinOff },
-  clock_wrong: { icon: ClockAlert },
+  clock_wrong: { icon: ClockAlert, needsServer: true },
   camera_failed: { icon: CameraOff },
   no_clear_face: { icon: ScanFace },
   face_mismatch: { icon: ScanFace },
   not_enrolled: { icon: ScanFace },
-  storage_full: { icon: HardDrive },
-  state_unknown: { icon: CloudOff },
+  storage_full: { icon: HardDrive, needsServer: true },
+  state_unknown: { icon: CloudOff, needsServer: true },
   wrong_state: { icon: RefreshCw },
 };
 
@@ -51,6 +53,8 @@ export function explainRefusal(refusal: PunchRefusal, format: Format): string {
       return i18n.t('refusal.clock_wrong.body', {
         minutes: format.number(Math.abs(Math.round(refusal.minutesOff))),
       });
+    case 'wrong_state':
+      return i18n.t('errors.wrong_state');
     default:
       return i18n.t(`refusal.${refusal.reason}.body`);
   }

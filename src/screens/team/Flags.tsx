@@ -2,7 +2,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { BoardMember } from '@lerem/core/api/team';
-import { forgotToClockOut } from '@lerem/core/team/attention';
 import { Icon } from '../../components/icons/Icon';
 import { Text } from '../../components/text/Text';
 
@@ -17,7 +16,7 @@ export function Flags({
   const flags = [
     ...member.flags.map(flag => t(`trustFlag.${flag}`)),
     ...(member.sharedFace ? [t('trustFlag.shared_face')] : []),
-    ...(forgotToClockOut(member) ? [t('history.note.no_clock_out')] : []),
+    ...(member.forgotten ? [t('history.note.no_clock_out')] : []),
   ];
   if (flags.length === 0) {
     return null;

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { BoardMember } from '@lerem/core/api/team';
-import { forgotToClockOut, isWorrying } from '@lerem/core/team/attention';
+import { isWorrying } from '@lerem/core/team/attention';
 import { Avatar } from '../../components/badges/Avatar';
 import { Card } from '../../components/cards/Card';
 import { WithTotal } from '../../components/days/WithTotal';
@@ -20,8 +20,7 @@ function BoardCard({ member, now, onPress }: Props) {
   const format = useFormat();
   const { employeeId, name, state, totalMinutes } = member;
   const presence = presenceOf(member);
-  const hasTotal =
-    (state !== 'off' || totalMinutes > 0) && !forgotToClockOut(member);
+  const hasTotal = (state !== 'off' || totalMinutes > 0) && !member.forgotten;
   return (
     <Card
       testID="team-member"

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type Glyph } from '../../components/icons/Icon';
+import { Icon, useIconSize, type Glyph } from '../../components/icons/Icon';
 import { Text } from '../../components/text/Text';
 import type { Tone } from '../../themes/themes';
 
@@ -19,6 +19,7 @@ interface Props {
 
 /** One line of a card on Today. */
 export function Line({ icon, tone, title, value, children }: Props) {
+  const paddingStart = useIconSize(ICON_SIZE) + ICON_GAP;
   return (
     <View>
       <View style={styles.line}>
@@ -30,7 +31,7 @@ export function Line({ icon, tone, title, value, children }: Props) {
           {value}
         </View>
       </View>
-      <View style={styles.notes}>{children}</View>
+      <View style={{ paddingStart }}>{children}</View>
     </View>
   );
 }
@@ -46,5 +47,4 @@ const styles = StyleSheet.create({
     columnGap: 8,
   },
   title: { flexShrink: 1 },
-  notes: { paddingStart: ICON_SIZE + ICON_GAP },
 });

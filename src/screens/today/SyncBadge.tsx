@@ -32,7 +32,7 @@ export function SyncBadge() {
         style={styles.target}
       >
         <View style={[styles.pill, { backgroundColor: colors.input }]}>
-          <Icon icon={icon} tone={tone} size={15} />
+          <Icon icon={icon} tone={tone} size={15} maxScale={TIGHT_TEXT_SCALE} />
           <Text
             variant="caption"
             weight="medium"

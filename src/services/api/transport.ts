@@ -12,6 +12,7 @@ import type { Device } from '../../types/device';
 import type { FailureCode } from '../../types/failure';
 import { FailureError, isErrorCode } from '../failure';
 import { withDeadline } from '../timing';
+import { untilOn, type Watched } from '../watched';
 import { readAnswer } from './read-answer';
 import type { ServerClock } from './server-clock';
 
@@ -32,11 +33,17 @@ interface Parts {
 export type Transport = ReturnType<typeof createTransport>;
 
 /** Makes calls. Whatever goes wrong on the way rejects as a `FailureError`. */
-export function createTransport(device: Device, serverClock: ServerClock) {
+export function createTransport(
+  device: Device,
+  serverClock: ServerClock,
+  drawn: Watched<boolean>,
+) {
   const { clock, network, photos } = device;
   const http = axios.create({
     baseURL: device.info.apiUrl,
     validateStatus: null,
+    // The API has one format, and a shift makes 500 calls.
+    headers: { Accept: false },
   });
 
   async function toForm(photo: string, fields: Record<string, string> = {}) {
@@ -56,6 +63,9 @@ export function createTransport(device: Device, serverClock: ServerClock) {
       headers,
     }: { signal: AbortSignal; headers?: Record<string, string> },
   ): Promise<Answer<E>> {
+    if (!drawn.get()) {
+      await untilOn(drawn);
+    }
     if (!network.isConnected()) {
       throw new FailureError('offline');
     }

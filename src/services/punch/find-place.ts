@@ -92,9 +92,10 @@ function judge(
   const fence = locate(fix, sites);
   const fault = placeFault(kind, fix, fence);
   if (!fault) {
-    return {
-      place: { siteName: fence?.inside ? fence.site.name : null, accuracyM },
-    };
+    const site = fence?.inside
+      ? { name: fence.site.name, metresFromCentre: Math.round(fence.distanceM) }
+      : null;
+    return { place: { site, accuracyM } };
   }
   if (fault === 'location_imprecise') {
     return { refusal: { reason: fault, accuracyM }, certain: false };

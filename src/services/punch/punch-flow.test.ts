@@ -24,7 +24,7 @@ describeOn('memory', 'the punch flow', world => {
     const { person, phone, handset } = await employeeWithPhone(world);
     expect(await phone.punch('in')).toMatchObject({
       step: 'done',
-      place: { siteName: person.siteName },
+      place: { site: { name: person.siteName, metresFromCentre: 0 } },
       punch: { faceStatus: 'matched' },
     });
     expect(phone.state()).toBe('on_shift');
@@ -73,7 +73,7 @@ describeOn('memory', 'the punch flow', world => {
     await phone.punch('in');
     expect(await phone.punch('break_start', { place })).toMatchObject({
       step: 'done',
-      place: { siteName: null },
+      place: { site: null },
     });
   });
 

@@ -15,7 +15,7 @@ const REMEMBERED_IDS = 200;
 
 /** Raises each of the employee's notifications on the phone, once. */
 export function startPush(employee: SignedIn) {
-  const { device, storage, client, online, report } = employee;
+  const { device, storage, client, online, drawn, report } = employee;
   const ownSlot = <T>(name: string) =>
     slot<T>(storage, cacheKey(employee.employeeId, name));
   const shownIds = ownSlot<string[]>('shown-news');
@@ -54,7 +54,7 @@ export function startPush(employee: SignedIn) {
 
   // A socket can die unnoticed while the phone sleeps, so each return renews it.
   async function connect() {
-    if (!online.get()) {
+    if (!online.get() || !drawn.get()) {
       return gateway.unregister();
     }
     await gateway.register(token);
@@ -70,6 +70,7 @@ export function startPush(employee: SignedIn) {
   const stop = stopAll([
     gateway.onMessage(raise),
     online.subscribe(update),
+    drawn.subscribe(update),
     whenOn(employee.foreground, update),
     () => gateway.unregister().catch(report),
   ]);

@@ -20,10 +20,9 @@ describeOn('memory', 'reminders', world => {
     const phone = await openPhone(world);
     await phone.signIn(person);
     const scheduled = () =>
-      Array.from(
-        phone.handset.scheduled.values(),
-        ({ at, title }) => `${timeInZone(at, person.timezone)} ${title}`,
-      );
+      Array.from(phone.handset.scheduled.values())
+        .filter(({ data }) => data.reminder)
+        .map(({ at, title }) => `${timeInZone(at, person.timezone)} ${title}`);
     return { phone, scheduled };
   }
 

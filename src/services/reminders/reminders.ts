@@ -6,6 +6,7 @@ import type { LocalNotice, Unsubscribe } from '../../types/device';
 import type { Ledger } from '../attendance/ledger';
 import type { SignedIn } from '../session/signed-in';
 import { inTurn } from '../timing';
+import { STOP_NOTICE_ID } from '../tracking/stop-notice';
 import { stopAll, whenOn } from '../watched';
 
 /** Keeps the system's scheduled notifications equal to the plan. */
@@ -40,7 +41,10 @@ export function startReminders(
     }));
 
     for (const id of scheduled) {
-      if (!plan.some(({ notice }) => notice.id === id)) {
+      if (
+        id !== STOP_NOTICE_ID &&
+        !plan.some(({ notice }) => notice.id === id)
+      ) {
         await notifier.cancel(id);
       }
     }

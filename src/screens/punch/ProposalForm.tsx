@@ -1,43 +1,41 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_DETAILS } from '@lerem/core/api/requests';
-import { instantInZone } from '@lerem/core/time/zones';
 import { Button } from '../../components/buttons/Button';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { DateField } from '../../components/inputs/DateField';
 import { FieldError } from '../../components/inputs/FieldError';
 import { Input } from '../../components/inputs/Input';
 import { TimeField } from '../../components/inputs/TimeField';
-import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { useBusy } from '../../hooks/useBusy';
-import { useForgottenClockOut } from '../../hooks/useForgottenClockOut';
 import { useFormat } from '../../hooks/useFormat';
-import { useProfile } from '../../hooks/useProfile';
-import { useDevice } from '../../hooks/useRuntime';
+import {
+  useProposalForm,
+  type ProposalDraft,
+} from '../../hooks/useProposalForm';
 import { useToast } from '../../hooks/useToast';
 
-export function ForgottenClockOutForm({ onSent }: { onSent(): void }) {
+interface Props {
+  draft: ProposalDraft;
+  onSent(): void;
+}
+
+/** The time of a forgotten or refused punch, for the manager to approve. */
+export function ProposalForm({ draft, onSent }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
-  const { timezone } = useProfile();
-  const now = useDevice().clock.now();
-  const { range, check, submit } = useForgottenClockOut();
-  const { earliest, suggested } = range ?? { earliest: now, suggested: now };
-  const [date, setDate] = useState(format.dateOf(suggested));
-  const [time, setTime] = useState(format.time(suggested));
-  const [note, setNote] = useState('');
-  const leftAt = instantInZone(date, time, timezone);
-  const fault = check(leftAt);
+  const { fault, earliest, now, ...form } = useProposalForm(draft);
 
   const [send, busy] = useBusy(async () => {
-    const failure = await submit(leftAt, note);
-    if (failure) {
-      toast.failure(failure);
-      return;
+    const failure = await form.submit();
+    toast.outcome(
+      failure,
+      t(draft.kind === 'out' ? 'forgotten.sent' : 'proposal.saved'),
+    );
+    if (!failure) {
+      onSent();
     }
-    toast.success(t('forgotten.sent'));
-    onSent();
   });
 
   return (
@@ -45,15 +43,15 @@ export function ForgottenClockOutForm({ onSent }: { onSent(): void }) {
       <ButtonRow>
         <DateField
           label={t('forgotten.date')}
-          value={date}
-          onChange={setDate}
+          value={form.date}
+          onChange={form.setDate}
           minimumDate={format.dateOf(earliest)}
           maximumDate={format.dateOf(now)}
         />
         <TimeField
           label={t('forgotten.time')}
-          value={time}
-          onChange={setTime}
+          value={form.time}
+          onChange={form.setTime}
         />
       </ButtonRow>
       {fault && (
@@ -66,8 +64,8 @@ export function ForgottenClockOutForm({ onSent }: { onSent(): void }) {
       <Input
         label={t('forgotten.note')}
         icon={MessageSquare}
-        value={note}
-        onChangeText={setNote}
+        value={form.note}
+        onChangeText={form.setNote}
         maxLength={MAX_DETAILS}
       />
       <Button

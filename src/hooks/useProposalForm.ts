@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { clockOutFault } from '@lerem/core/reminders/forgotten';
+import { dateInZone, instantInZone, timeInZone } from '@lerem/core/time/zones';
+import {
+  proposalRange,
+  proposePunch,
+  type Proposal,
+} from '../services/punch/proposal';
+import { useAccount } from './useAccount';
+import { useProfile } from './useProfile';
+import { useRuntime } from './useRuntime';
+import { useWatched } from './useWatched';
+
+/** With no `at`, the form suggests when the running segment likely ended. */
+export type ProposalDraft = Pick<Proposal, 'kind' | 'refusedPunchId'> &
+  Partial<Pick<Proposal, 'at'>>;
+
+export function useProposalForm(draft: ProposalDraft) {
+  const { device, services } = useRuntime();
+  const account = useAccount();
+  const { timezone } = useProfile();
+  useWatched(account.ledger.status);
+  const now = device.clock.now();
+  const range = proposalRange(account);
+  const suggested = draft.at ?? range.suggested;
+  const [date, setDate] = useState(dateInZone(suggested, timezone));
+  const [time, setTime] = useState(timeInZone(suggested, timezone));
+  const [note, setNote] = useState('');
+  const at = instantInZone(date, time, timezone);
+
+  return {
+    date,
+    time,
+    note,
+    setDate,
+    setTime,
+    setNote,
+    now,
+    earliest: range.earliest,
+    fault: clockOutFault(at, range, now),
+    submit: () =>
+      services.attempt(() => proposePunch(account, { ...draft, at, note })),
+  };
+}
