@@ -4,11 +4,11 @@ import { i18n } from '../../src/i18n/i18n';
 import { browserDevice } from './device/browser-device';
 import { installRadio } from './device/network';
 import { deliverScheduledNotices } from './device/notifier';
+import { pageInspector } from './inspector/inspector';
 import { loadFonts } from './system/fonts';
 import { Layout } from './system/Layout';
 import { SystemLayer } from './system/SystemLayer';
-import { scaleText } from './system/text-scale';
-import { surroundings } from './this-phone';
+import { followTextScale } from './system/text-scale';
 
 const direction = browserDevice.locale.isRightToLeft() ? 'rtl' : 'ltr';
 
@@ -16,7 +16,8 @@ document.dir = direction;
 i18n.on('languageChanged', language => {
   document.documentElement.lang = language;
 });
-scaleText(surroundings.get().textScale);
+globalThis.inspector = pageInspector;
+followTextScale();
 installRadio();
 deliverScheduledNotices();
 await loadFonts();

@@ -11,9 +11,9 @@ export type Scene =
  * - `hanging`: it believes that it has one, but nothing gets through.
  * - `replies_lost`: calls reach the server, and no answer comes back.
  */
-export type Reception = 'online' | 'airplane' | 'hanging' | 'replies_lost';
+type Reception = 'online' | 'airplane' | 'hanging' | 'replies_lost';
 
-export type Whereabouts =
+type Whereabouts =
   (Place & { mocked?: boolean; walking?: boolean }) | 'no_fix' | 'switched_off';
 
 /** The world around a phone. The panel and the journeys set it; stand-ins read it. */
@@ -29,7 +29,7 @@ export interface Surroundings {
   clockErrorMs: number;
   /** False stands for a build with no Maps key. Read at launch. */
   map: boolean;
-  /** The system's text size, where 1 is normal. Read at launch. */
+  /** The system's text size, where 1 is normal. */
   textScale: number;
 }
 

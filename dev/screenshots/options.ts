@@ -11,17 +11,21 @@ const DEFAULTS = {
   strain: 'plain,large-text,long-names',
   jobs: String(availableParallelism()),
   sheets: 'sheets',
+  build: 'release',
 };
 
 export const USAGE = `Usage: npm run screenshots -- [name…] [options]
 
 A name may hold *, as in 'today*' or '*-empty'. With none, all are taken.
+It fails on text that is cut off, split, overlapping or untranslated, on a
+small target, on a serious finding by axe and on an error in the console.
 
   --language ${DEFAULTS.language}
   --theme    ${DEFAULTS.theme}
   --width    ${DEFAULTS.width}
   --strain   ${DEFAULTS.strain}
   --height   in pixels, to see the whole of a long screen
+  --build    release, or debug to hear React's warnings too
   --jobs     how many phones run at once
   --sheets   the folder under screenshots/ for the contact sheets
 
@@ -46,11 +50,14 @@ const options = z.object({
   width: listOf(pixels),
   strain: listOf(z.enum(['plain', 'large-text', 'long-names'])),
   height: pixels.optional(),
+  build: z.enum(['release', 'debug']),
   jobs: z.coerce.number().int().min(1),
   sheets: z
     .string()
     .regex(/^sheets[\w-]*$/, 'Expected a name that starts with "sheets"'),
 });
+
+export type Options = z.infer<typeof options>;
 
 export function readOptions() {
   const { values, positionals } = parseArgs({

@@ -2,9 +2,10 @@ import { SCREENSHOTS } from '../../test/journeys/support/phone';
 import { membersOf } from '../company/demo';
 import { PEOPLE } from '../company/people';
 import { writeContactSheets } from './contact-sheets';
-import { readOptions, USAGE } from './options';
+import { looksOf } from './looks';
+import { readOptions, USAGE, type Options } from './options';
 import { withStage, type Stage } from './stage';
-import { take, type Look, type Picture } from './take';
+import { take, type Picture } from './take';
 
 const options = await Promise.resolve()
   .then(readOptions)
@@ -17,30 +18,27 @@ const pictures = new Map<string, Picture[]>(
   options.shots.map(({ name }) => [name, []]),
 );
 
-async function takeAll({ company }: Stage, strain: Look['strain']) {
-  const { width: widths, height } = options;
-  const queue = options.shots
-    .flatMap(shot =>
-      options.language.flatMap(language =>
-        options.theme.map(theme => ({
-          shot,
-          look: { language, theme, strain, widths, height },
-        })),
-      ),
-    )
-    .values();
+async function takeAll({ company }: Stage, strains: Options['strain']) {
+  const looks = looksOf(options, strains);
+  const queue = options.shots.values();
 
   async function takeInTurn() {
-    for (const { shot, look } of queue) {
-      const taken = await take(company, shot, look);
-      pictures.get(shot.name)?.push(...taken.pictures);
-      for (const fault of taken.faults) {
-        console.error(`${shot.name} (${taken.pictures[0]?.look}): ${fault}`);
-        process.exitCode = 1;
-      }
+    for (const shot of queue) {
+      const taken = await take(company, shot, looks);
+      pictures.get(shot.name)?.push(...taken);
+      report(taken);
     }
   }
   await Promise.all(Array.from({ length: options.jobs }, takeInTurn));
+}
+
+function report(taken: Picture[]) {
+  for (const fault of new Set(taken.flatMap(({ faults }) => faults))) {
+    const spoilt = taken.filter(({ faults }) => faults.includes(fault));
+    const looks = spoilt.map(({ look }) => look).join(' ');
+    console.error(`${spoilt[0]!.name}: ${fault}\n  in ${looks}`);
+    process.exitCode = 1;
+  }
 }
 
 async function lengthenNames({ company, demo }: Stage) {
@@ -61,15 +59,19 @@ async function lengthenNames({ company, demo }: Stage) {
   }
 }
 
-await withStage(async stage => {
-  for (const strain of options.strain.filter(each => each !== 'long-names')) {
-    await takeAll(stage, strain);
-  }
-  if (options.strain.includes('long-names')) {
-    await lengthenNames(stage);
-    await takeAll(stage, 'long-names');
-  }
-});
+await withStage(
+  async stage => {
+    await takeAll(
+      stage,
+      options.strain.filter(each => each !== 'long-names'),
+    );
+    if (options.strain.includes('long-names')) {
+      await lengthenNames(stage);
+      await takeAll(stage, ['long-names']);
+    }
+  },
+  { release: options.build === 'release' },
+);
 
 const inOrder = [...pictures.values()].flatMap(ofShot =>
   ofShot.sort((a, b) => a.look.localeCompare(b.look)),

@@ -1,11 +1,12 @@
 import type { Route } from 'playwright-core';
-import { SERVER_TIME_HEADER } from '@lerem/core/api/endpoint';
 import { LOGINS } from '../company/people';
 import { CLOCKING_VIEWS } from './views/clocking';
 import { ENTRANCE_VIEWS } from './views/entrance';
+import { MISHAP_VIEWS } from './views/mishaps';
 import { RECORD_VIEWS } from './views/records';
+import { REFUSAL_VIEWS } from './views/refusals';
 import { SELF_SERVICE_VIEWS } from './views/self-service';
-import { goOffline, type View } from './views/view';
+import { failWith, goOffline, type View } from './views/view';
 
 /** A view in one of its states. */
 export interface Shot extends View {
@@ -16,8 +17,10 @@ export interface Shot extends View {
 export const VIEWS = [
   ...ENTRANCE_VIEWS,
   ...CLOCKING_VIEWS,
+  ...REFUSAL_VIEWS,
   ...RECORD_VIEWS,
   ...SELF_SERVICE_VIEWS,
+  ...MISHAP_VIEWS,
 ];
 
 function statesOf(view: View): Shot[] {
@@ -36,12 +39,8 @@ function statesOf(view: View): Shot[] {
   const unloaded = [
     as('loading', { answer() {} }),
     as('error', {
-      answer: (route, now) =>
-        route.fulfill({
-          status: 500,
-          headers: { [SERVER_TIME_HEADER]: String(now) },
-          json: { code: 'internal', message: 'A staged fault.' },
-        }),
+      logs: /status of 500/,
+      answer: failWith(500, 'internal'),
     }),
     as('offline', { answer() {}, steps: [...view.steps, goOffline] }),
     as('offline-cached', { steps: [...view.steps, goOffline] }),

@@ -39,6 +39,13 @@ export async function withStage<T>(
       openedAt: company.clock.now(),
     };
     await seedCompany(demo);
+    // PostgreSQL dates a payslip by its own clock.
+    await company.database?.pool.query(
+      `with slips as (update payslips set published_at = $1 returning id)
+       update private.notifications set created_at = $1
+       where ref_id in (select id from slips)`,
+      [new Date(demo.openedAt)],
+    );
     return await work({ company, demo });
   } finally {
     await company.close();

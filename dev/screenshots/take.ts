@@ -1,60 +1,63 @@
-import type { Language } from '@lerem/core/api/fields';
 import type { Company } from '../../test/journeys/support/company';
-import { heightFor } from '../../test/journeys/support/open-phone';
+import type { Phone } from '../../test/journeys/support/phone';
+import { faultFinder } from './faults';
 import { launchFor } from './launch';
+import { restyle, type Look } from './looks';
 import type { Shot } from './shots';
-
-export interface Look {
-  language: Language;
-  theme: 'dark' | 'light';
-  strain: 'plain' | 'long-names' | 'large-text';
-  widths: number[];
-  height?: number;
-}
 
 export interface Picture {
   name: string;
   look: string;
   path: string;
+  faults: string[];
 }
 
-/** A string's key, an unfilled blank, an error code or a failed calculation. */
-const RAW_TEXT = /\{\{|\bundefined\b|\bNaN\b|\[object|^[a-z]+[._][\w.]+$/m;
-
-/** One picture for each width, and whatever went wrong on the way. */
-export async function take(company: Company, shot: Shot, look: Look) {
-  const { language, theme, strain, widths, height } = look;
-  const { phone, walk, settle } = await launchFor(company, shot, {
-    language,
-    theme,
-    width: widths[0],
-    height,
-    textScale: strain === 'large-text' ? 2 : 1,
-  });
-  const faults: string[] = [];
-  await walk().catch((error: Error) => faults.push(error.message));
-
+/** One picture for each look, from as few launches as can give them. */
+export async function take(company: Company, shot: Shot, looks: Look[]) {
   const pictures: Picture[] = [];
-  for (const width of widths) {
-    if (pictures.length > 0) {
-      await phone.page.setViewportSize({
-        width,
-        height: height ?? heightFor(width),
-      });
-      await settle();
-    }
-    const label = [language, theme, width, strain].join('-');
-    const path = await phone.screenshot(`screens/${shot.name}/${label}`);
-    pictures.push({ name: shot.name, look: label, path });
-  }
+  let open: Awaited<ReturnType<typeof arrive>> | undefined;
 
-  const raw = RAW_TEXT.exec(await phone.page.innerText('body'));
-  if (raw) {
-    faults.push(`It shows raw text: ${raw[0]}`);
+  for (const [index, look] of looks.entries()) {
+    if (!open || !(await restyle(open.phone, look, looks[index - 1]!))) {
+      await open?.phone.close();
+      open = await arrive(company, shot, look);
+    }
+    const { phone, findFaults } = open;
+    const isFirstOf = (trait: 'language' | 'theme') =>
+      looks.find(each => each[trait] === look[trait]) === look;
+    const isAudited =
+      look.label.endsWith('plain') &&
+      (isFirstOf('language') || isFirstOf('theme'));
+    pictures.push({
+      name: shot.name,
+      look: look.label,
+      path: await phone.screenshot(`screens/${shot.name}/${look.label}`),
+      faults: [
+        ...(await findFaults(look.language)),
+        ...(isAudited ? await audit(phone) : []),
+        ...phone.complaints.splice(0).filter(text => !shot.logs?.test(text)),
+      ],
+    });
   }
-  const isStaged = (text: string) =>
-    shot.answer && text.includes('status of 500');
-  faults.push(...phone.complaints.filter(text => !isStaged(text)));
-  await phone.close();
-  return { pictures, faults };
+  await open?.phone.close();
+  return pictures;
 }
+
+async function arrive(company: Company, shot: Shot, look: Look) {
+  const { language, theme, width, height, textScale } = look;
+  let findFaults!: ReturnType<typeof faultFinder>;
+  const { phone, walk } = await launchFor(company, shot, {
+    ...{ language, theme, width, height, textScale },
+    async beforeLaunch(page) {
+      findFaults = faultFinder(page);
+    },
+  });
+  await walk().catch((error: Error) => phone.complaints.push(error.message));
+  return { phone, findFaults };
+}
+
+const audit = (phone: Phone) =>
+  phone.expectAccessible().then(
+    () => [],
+    (error: Error) => [`axe: ${error.message}`],
+  );

@@ -15,6 +15,7 @@ interface Point {
 const MARGIN_PX = 28;
 const DOT_PX = 12;
 const LEAST_SPAN_M = 200;
+const LONG_NAME = /^(.{14}).{2,}/u;
 export const LABEL_HEIGHT_PX = 24;
 
 /** Lays sites and pins out in pixels, so that all of them fit. */
@@ -49,7 +50,7 @@ export function plot(sites: Site[], pins: MapPin[], size: Size) {
   };
 
   const fences = sites.map(site => ({
-    site,
+    site: { ...site, name: site.name.replace(LONG_NAME, '$1…') },
     ...toPixels(site),
     radius: site.radiusM * scale,
   }));

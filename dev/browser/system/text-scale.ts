@@ -1,49 +1,48 @@
 import { Dimensions, type TextProps } from 'react-native';
+import { surroundings } from '../this-phone';
+import { fibersAbove } from './react-tree';
 
-/** As much of React's record of an element as is needed here. */
-interface Fiber {
-  return: Fiber | null;
-  stateNode: unknown;
-  memoizedProps: TextProps | null;
-}
+const scale = () => surroundings.get().textScale;
 
 /** The system's text size. Chromium honours it only while it emulates a phone. */
-export function scaleText(scale: number) {
-  if (scale === 1) {
-    return;
-  }
-  const report = () => {
-    Dimensions.get('window').fontScale = scale;
-  };
-  Dimensions.addEventListener('change', report);
-  report();
+export function followTextScale() {
+  const newTexts = new MutationObserver(limitTexts);
 
-  setScale(document.documentElement, scale);
-  new MutationObserver(() => {
-    for (const text of document.querySelectorAll<HTMLElement>('body [dir]')) {
-      const limit = limitOf(text);
-      if (limit) {
-        setScale(text, Math.min(scale, limit));
-      }
+  function apply() {
+    setScale(document.documentElement, scale());
+    limitTexts();
+    newTexts.disconnect();
+    if (scale() !== 1) {
+      newTexts.observe(document.body, { childList: true, subtree: true });
     }
-  }).observe(document.body, { childList: true, subtree: true });
+    visualViewport?.dispatchEvent(new Event('resize'));
+  }
+
+  Dimensions.addEventListener('change', ({ window }) => {
+    window.fontScale = scale();
+  });
+  surroundings.watch('textScale', apply);
+  apply();
 }
 
-function setScale(element: HTMLElement, scale: number) {
-  element.style.setProperty('text-size-adjust', `${scale * 100}%`);
+function limitTexts() {
+  for (const text of document.querySelectorAll<HTMLElement>('body [dir]')) {
+    const limit = limitOf(text);
+    if (limit) {
+      setScale(text, Math.min(scale(), limit));
+    }
+  }
+}
+
+function setScale(element: HTMLElement, factor: number) {
+  element.style.setProperty('text-size-adjust', `${factor * 100}%`);
 }
 
 /** react-native-web drops `maxFontSizeMultiplier`, so only React still knows it. */
 function limitOf(text: HTMLElement): number | undefined {
-  const [, own] =
-    (Object.entries(text) as [string, Fiber][]).find(([key]) =>
-      key.startsWith('__reactFiber'),
-    ) ?? [];
-  let fiber = own?.return;
-  while (fiber && !(fiber.stateNode instanceof Element)) {
-    if (fiber.memoizedProps?.maxFontSizeMultiplier) {
-      return fiber.memoizedProps.maxFontSizeMultiplier;
+  for (const { stateNode, memoizedProps } of fibersAbove<TextProps>(text)) {
+    if (stateNode instanceof Element || memoizedProps?.maxFontSizeMultiplier) {
+      return memoizedProps?.maxFontSizeMultiplier ?? undefined;
     }
-    fiber = fiber.return;
   }
 }

@@ -1,4 +1,6 @@
 import type { ParseKeys } from 'i18next';
+import type { Route } from 'playwright-core';
+import { SERVER_TIME_HEADER } from '@lerem/core/api/endpoint';
 import type { Company, Employee } from '../../../test/journeys/support/company';
 import type { PhoneOptions } from '../../../test/journeys/support/open-phone';
 import type { Phone } from '../../../test/journeys/support/phone';
@@ -19,6 +21,8 @@ export interface View {
   calls?: RegExp;
   /** It is also shown to someone who has no data. */
   canBeEmpty?: boolean;
+  /** What its staged fault prints in the console. */
+  logs?: RegExp;
 }
 
 export function holderOf({ holder = LOGINS.shilan }: View, company: Company) {
@@ -41,5 +45,33 @@ export const see =
   (key: ParseKeys): Step =>
   phone =>
     phone.see(String(phone.t(key)));
+
+/** Runs a script in the page, to stage what no setting can. */
+export const run =
+  (script: string): Step =>
+  ({ page }) =>
+    page.evaluate(`(() => { ${script} })()`);
+
+/** From now on, answers these calls in the server's place. */
+export const refuse =
+  (calls: RegExp, status: number, code: string): Step =>
+  ({ page }, { clock }) =>
+    page.route(calls, route => failWith(status, code)(route, clock.now()));
+
+export const failWith =
+  (status: number, code: string) => (route: Route, now: number) =>
+    route.fulfill({
+      status,
+      headers: { [SERVER_TIME_HEADER]: String(now) },
+      json: { code, message: 'A staged fault.' },
+    });
+
+/** Timers of seconds no longer fire, so the next toast stays for its pictures. */
+export const holdToasts = run(`
+  const start = setTimeout;
+  window.setTimeout = (task, ms) => (ms >= 2000 ? 0 : start(task, ms));
+`);
+
+export const CLOCK_IN = [tap('punchKind.in'), tap('camera.takePhoto')];
 
 export const goOffline: Step = phone => phone.set({ network: 'airplane' });
