@@ -22,7 +22,7 @@ export function PhotoPreview({ uri }: { uri: string }) {
       >
         <Image source={{ uri }} resizeMode="contain" style={styles.photo} />
         <View style={[styles.badge, { backgroundColor: colors.background }]}>
-          <Icon icon={Maximize} size={16} />
+          <Icon icon={Maximize} size={16} maxScale={1} />
         </View>
       </Touchable>
       {open && <PhotoViewer uri={uri} onClose={() => setOpen(false)} />}

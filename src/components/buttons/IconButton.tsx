@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { TIGHT_TEXT_SCALE } from '../../themes/metrics';
 import type { Tone } from '../../themes/themes';
 import { Icon, type Glyph } from '../icons/Icon';
 import { Touchable } from './Touchable';
@@ -20,7 +21,7 @@ export function IconButton({ label, onPress, disabled, ...icon }: Props) {
       disabled={disabled}
       style={styles.button}
     >
-      <Icon size={22} {...icon} />
+      <Icon size={22} maxScale={TIGHT_TEXT_SCALE} {...icon} />
     </Touchable>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, useContext, useEffect, useId } from 'react';
@@ -5,44 +6,61 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
 import type { ToastMessage } from '../../hooks/useToast';
-import { CARD_PADDING, CARD_RADIUS, GUTTER } from '../../themes/metrics';
+import { CARD_PADDING, CARD_RADIUS, GAP, GUTTER } from '../../themes/metrics';
 import { Icon } from '../icons/Icon';
 import { Appear } from '../layout/Appear';
+import { CoveredHeightContext } from '../layout/useContentPadding';
 import { Text } from '../text/Text';
 
 interface ToastStage {
   toast: ToastMessage | null;
-  topLayer: string | undefined;
-  addLayer(id: string): () => void;
+  topSheet: string | undefined;
+  addSheet(id: string): () => void;
 }
 
 export const ToastStageContext = createContext<ToastStage>({
   toast: null,
-  topLayer: undefined,
-  addLayer: () => () => {},
+  topSheet: undefined,
+  addSheet: () => () => {},
 });
 
-/**
- * A sheet is a window of its own that covers the app, so the app and each
- * sheet hold a `Toast`, and only the topmost draws.
- */
-export function Toast() {
-  const { toast, topLayer, addLayer } = useContext(ToastStageContext);
+/** At the foot of a screen's body, clear of its header, buttons and keyboard. */
+export function ScreenToast() {
+  const { toast, topSheet } = useContext(ToastStageContext);
+  const bottom = useContext(CoveredHeightContext) + GAP;
+  return (
+    toast && !topSheet && <OnOpenScreen toast={toast} place={{ bottom }} />
+  );
+}
+
+/** A sheet is a window that covers the app, so the topmost draws the toast itself. */
+export function SheetToast() {
+  const { toast, topSheet, addSheet } = useContext(ToastStageContext);
+  const top = useSafeAreaInsets().top + GAP;
+  const id = useId();
+  useEffect(() => addSheet(id), [addSheet, id]);
+  return toast && id === topSheet && <Toast toast={toast} place={{ top }} />;
+}
+
+interface Props {
+  toast: ToastMessage;
+  place: { top: number } | { bottom: number };
+}
+
+function OnOpenScreen(props: Props) {
+  return useIsFocused() && <Toast {...props} />;
+}
+
+function Toast({ toast, place }: Props) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const layer = useId();
-  useEffect(() => addLayer(layer), [addLayer, layer]);
-  if (!toast || layer !== topLayer) {
-    return null;
-  }
   return (
     <Appear
       motion="fade"
       role="alert"
       style={[
         styles.toast,
+        place,
         {
-          top: insets.top + 6,
           backgroundColor: colors.sheet,
           borderColor: colors[toast.tone],
         },
@@ -63,8 +81,8 @@ const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
     zIndex: 1,
-    start: GUTTER / 2,
-    end: GUTTER / 2,
+    start: GUTTER,
+    end: GUTTER,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -9,14 +9,14 @@ import { SECOND } from '@lerem/core/time/units';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDevice } from '../../hooks/useRuntime';
 import { ShowToastContext, type ToastMessage } from '../../hooks/useToast';
-import { Toast, ToastStageContext } from './Toast';
+import { ToastStageContext } from './Toast';
 
 const SHOWN_MS = { good: 3 * SECOND, bad: 6 * SECOND };
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { clock } = useDevice();
   const [toast, setToast] = useState<ToastMessage | null>(null);
-  const [layers, setLayers] = useState<string[]>([]);
+  const [sheets, setSheets] = useState<string[]>([]);
   useAnnouncement(toast?.text);
 
   useEffect(
@@ -27,21 +27,18 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     [clock, toast],
   );
 
-  const addLayer = useCallback((id: string) => {
-    setLayers(others => [...others, id]);
-    return () => setLayers(all => all.filter(layer => layer !== id));
+  const addSheet = useCallback((id: string) => {
+    setSheets(others => [...others, id]);
+    return () => setSheets(all => all.filter(sheet => sheet !== id));
   }, []);
   const stage = useMemo(
-    () => ({ toast, topLayer: layers.at(-1), addLayer }),
-    [toast, layers, addLayer],
+    () => ({ toast, topSheet: sheets.at(-1), addSheet }),
+    [toast, sheets, addSheet],
   );
 
   return (
     <ShowToastContext value={setToast}>
-      <ToastStageContext value={stage}>
-        <Toast />
-        {children}
-      </ToastStageContext>
+      <ToastStageContext value={stage}>{children}</ToastStageContext>
     </ShowToastContext>
   );
 }

@@ -8,7 +8,7 @@ export function Emblem({ icon, tone = 'muted' }: { icon: Glyph; tone?: Tone }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.disc, { backgroundColor: `${colors[tone]}22` }]}>
-      <Icon icon={icon} tone={tone} size={34} />
+      <Icon icon={icon} tone={tone} size={34} maxScale={1} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
 import { GAP, GUTTER, TAB_BAR_OVERHANG } from '../../themes/metrics';
+import { ScreenToast } from '../feedback/Toast';
 import { Header, type HeaderProps } from './Header';
 import { CoveredHeightContext } from './useContentPadding';
 
@@ -32,7 +33,10 @@ export function Screen({ children, footer, title, ...header }: Props) {
         <Header title={title} exit={isTab ? 'none' : 'back'} {...header} />
       )}
       <CoveredHeightContext value={footer ? 0 : covered}>
-        <View style={styles.screen}>{children}</View>
+        <View style={styles.screen}>
+          {children}
+          <ScreenToast />
+        </View>
       </CoveredHeightContext>
       {footer ? (
         <View

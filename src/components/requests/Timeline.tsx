@@ -73,7 +73,7 @@ function Step({ icon, tone, title, time, continued, children }: StepProps) {
     <View role="listitem" style={styles.step}>
       <View style={styles.rail}>
         <View style={[styles.dot, { borderColor: colors[tone] }]}>
-          <Icon icon={icon} tone={tone} size={14} />
+          <Icon icon={icon} tone={tone} size={14} maxScale={1} />
         </View>
         {continued && (
           <View style={[styles.thread, { backgroundColor: colors.border }]} />

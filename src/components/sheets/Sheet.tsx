@@ -13,7 +13,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../hooks/useTheme';
 import { GUTTER, TOUCH_TARGET } from '../../themes/metrics';
-import { Toast } from '../feedback/Toast';
+import { SheetToast } from '../feedback/Toast';
 import { Appear } from '../layout/Appear';
 import { Headline } from '../text/Headline';
 import { SheetPanel } from './SheetPanel';
@@ -91,7 +91,7 @@ export function Sheet({
             </ScrollView>
           </SheetPanel>
         </KeyboardAvoidingView>
-        <Toast />
+        <SheetToast />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -33,7 +33,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       const failure = await session.requestCode(form.email);
       if (failure) {
         toast.failure(failure);
-      } else {
+      }
+      if (!failure || failure.code === 'code_already_sent') {
         navigation.navigate('Code', form);
       }
     }),
