@@ -11,8 +11,6 @@ export function isWorrying({ situation }: BoardMember): boolean {
   return WORRYING.includes(situation);
 }
 
-export const forgotToClockOut = (member: BoardMember) => member.forgotten;
-
 /** Lifts those with a flag to just under those whose situation needs attention. */
 export function attentionFirst(board: readonly BoardMember[]): BoardMember[] {
   const needsAttention = (member: BoardMember) =>
