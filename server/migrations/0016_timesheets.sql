@@ -54,7 +54,9 @@ lateral (
 ) arrival,
 lateral (
   select exists (select from holidays where date = shift.date) or exists (
-    select from private.leave_days where employee_id = shift.employee_id and date = shift.date offset 0
+    -- By its whole range, since a shift may be scheduled after the leave was charged.
+    select from leave_requests
+    where employee_id = shift.employee_id and status = 'approved' and shift.date between start_date and end_date offset 0
   ) as stands
 ) excuse;
 

@@ -85,6 +85,18 @@ it('compares instants for late and absent, and excuses holidays and leave', asyn
   ]);
 });
 
+it('excuses, and does not charge, a shift that is later put inside approved leave', async () => {
+  const lana = await hire();
+  await schedule(lana, '08:00', '16:00', '01-05', '01-05');
+  await approve(await askLeave(lana, '2026-01-05', '2026-01-06'));
+  await schedule(lana, '08:00', '16:00', '01-06', '01-07');
+  expect(await daily(lana, 'absent_minutes, leave_days::float')).toEqual([
+    [0, 1],
+    [0, 0],
+    [480, 0],
+  ]);
+});
+
 it('holds minutes in doubt until HR accepts them or sets them aside', async () => {
   const omar = await hire();
   await schedule(omar, '08:00', '09:00', '03-03', '03-03');
