@@ -3,7 +3,7 @@ import type { RequestStatus } from '../api/decisions';
 import type { Punch } from './model';
 import { queuedPunch } from './sent';
 
-export type Proposal = NonNullable<Punch['proposal']>;
+type Proposal = NonNullable<Punch['proposal']>;
 
 export function proposalStatus(status: RequestStatus): Proposal['status'] {
   return status === 'rejected' || status === 'cancelled' ? 'declined' : status;

@@ -21,7 +21,7 @@ export const trustFlag = z.enum([
 ]);
 export type TrustFlag = z.infer<typeof trustFlag>;
 
-export const punch = z.object({
+const punch = z.object({
   id,
   kind: punchKind,
   deviceTime: instant,
@@ -51,7 +51,7 @@ export const punch = z.object({
 });
 export type Punch = z.infer<typeof punch>;
 
-export const segment = z.object({
+const segment = z.object({
   date,
   inPunchId: id,
   outPunchId: id.nullable(),

@@ -1,6 +1,6 @@
 import { DAY, HOUR, toMs } from '../time/units';
 import { daysOf } from './days';
-import type { Day, Punch } from './model';
+import type { Day, Punch, Segment } from './model';
 import { pairPunches, type Pairing } from './pairing';
 import { standingOf } from './standing';
 import {
@@ -15,16 +15,20 @@ import {
 // it costs the same after ten years of work as after ten days.
 
 /** Punches that follow one another in an employee's history, oldest first. */
-export interface PunchWindow {
+interface PunchWindow {
   punches: readonly Punch[];
   hasEarlier: boolean;
   hasLater: boolean;
 }
 
+/** A segment as a timesheet needs it. */
+export type SegmentLine = Omit<Segment, 'breaks'> & Pick<Day, 'timezone'>;
+
 /** What a change to the punches changes in all that is derived from them. */
 export interface Revision {
   /** New or altered. */
   days: Day[];
+  segments: SegmentLine[];
   states: StateChange[];
   gone: { dates: string[]; inPunchIds: string[]; stateTimes: string[] };
   /** What used to be working time, and is private now. */
@@ -75,6 +79,10 @@ export function revise(
 ): Revision {
   const [was, is] = [pairPunches(before), pairPunches(after)];
   const days = dayDifferences(was, is);
+  const segments = differences(linesOf(days.before), linesOf(days.after), {
+    keyOf: line => line.inPunchId,
+    same: (a, b) => JSON.stringify(a) === JSON.stringify(b),
+  });
   const [oldStates, newStates] = [statesOf(was), statesOf(is)];
   const states = differences(oldStates, newStates, {
     keyOf: state => state.since,
@@ -88,16 +96,23 @@ export function revise(
   );
   return {
     days: days.after,
+    segments: segments.after,
     states: states.after,
     gone: {
       dates: lost(days, day => [day.date]),
-      inPunchIds: lost(days, day => day.segments.map(each => each.inPunchId)),
+      inPunchIds: lost(segments, line => [line.inPunchId]),
       stateTimes: lost(states, state => [state.since]),
     },
     madePrivate: stretches.after.flatMap(stretch =>
       without(stretch, stretches.before),
     ),
   };
+}
+
+function linesOf(days: Day[]): SegmentLine[] {
+  return days.flatMap(({ timezone, segments }) =>
+    segments.map(({ breaks: _, ...line }) => ({ ...line, timezone })),
+  );
 }
 
 interface Differences<T> {

@@ -1,7 +1,7 @@
 import type { Punch } from './model';
 
 /** Whether a punch earns time, may yet once approved, or never will as it is. */
-export type Standing = 'earning' | 'awaiting_approval' | 'void';
+type Standing = 'earning' | 'awaiting_approval' | 'void';
 
 const PROPOSAL_STANDING = {
   approved: 'earning',

@@ -1,10 +1,15 @@
-import { MINUTE, toMs } from '../time/units';
+import { MINUTE, toMs, type Instant } from '../time/units';
 import { LONG_SEGMENT_MS } from './days';
 import type { Punch } from './model';
 import { pairPunches, stateOf } from './pairing';
 
 /** How far a phone's clock may be from the server's. */
 export const CLOCK_TOLERANCE_MS = 5 * MINUTE;
+
+/** Later than a clock within its tolerance could show. */
+export function isInFuture(time: Instant, now: number): boolean {
+  return toMs(time) > now + CLOCK_TOLERANCE_MS;
+}
 
 export type ShiftStatus =
   | {
@@ -32,9 +37,7 @@ export function shiftStatus(
   punches: readonly Punch[],
   now: number,
 ): ShiftStatus {
-  const past = punches.filter(
-    punch => toMs(punch.deviceTime) <= now + CLOCK_TOLERANCE_MS,
-  );
+  const past = punches.filter(punch => !isInFuture(punch.deviceTime, now));
   const pair = pairPunches(past).pairs.at(-1) ?? null;
   const state = stateOf(pair);
   if (!pair || state === 'off') {

@@ -1,6 +1,6 @@
 import { toMs } from '../time/units';
 import type { Punch } from './model';
-import { pairPunches, stateOf, type Pair, type Pairing } from './pairing';
+import { stateOf, type Pair, type Pairing } from './pairing';
 import type { ShiftState } from './state-machine';
 
 /** A state that holds from `since` until the next change. */
@@ -19,10 +19,6 @@ export interface Stretch {
 }
 
 /** Every state that the punches lead through, in time order. */
-export function stateChanges(punches: readonly Punch[]): StateChange[] {
-  return statesOf(pairPunches(punches));
-}
-
 export function statesOf({ pairs }: Pairing): StateChange[] {
   const changes = pairs.flatMap(changesOf);
   // Of changes at one instant, only the last ever holds.

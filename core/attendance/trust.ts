@@ -1,9 +1,9 @@
 import type { CheckedPunch, Evidence } from '../api/attendance';
 import { distanceM } from '../geo/distance';
 import { MAX_ACCURACY_M, type Place } from '../geo/geofence';
-import { HOUR, MINUTE, toMs, type Instant } from '../time/units';
+import { HOUR, MINUTE, toMs } from '../time/units';
 import { trustFlag, type Punch, type TrustFlag } from './model';
-import { CLOCK_TOLERANCE_MS } from './status';
+import { CLOCK_TOLERANCE_MS, isInFuture } from './status';
 
 const LATE_UPLOAD_MS = 72 * HOUR;
 
@@ -21,16 +21,11 @@ export interface Sighting {
   place: Place | null;
 }
 
-export interface Arrival {
+interface Arrival {
   /** When the punch reached the server. */
   now: number;
   photoReused: boolean;
   others: readonly Sighting[];
-}
-
-/** Later than a clock within its tolerance could show. */
-export function isInFuture(time: Instant, now: number): boolean {
-  return toMs(time) > now + CLOCK_TOLERANCE_MS;
 }
 
 /** The reasons for a person to look at a punch that has just arrived. */

@@ -64,6 +64,10 @@ export function memoryAttendanceStore(memory: Memory): AttendanceStore {
       return Promise.all(near.map(joined));
     },
 
+    // In memory there is no round trip to spare.
+    bearerWithContext: hash => memory.stores.auth.bearer(hash),
+    bearerWithTimeline: hash => memory.stores.auth.bearer(hash),
+
     contextOf: async (employeeId, period, margin, punchIds) => ({
       version: versions.get(employeeId) ?? 0,
       known: (await store.punches(punchIds)).map(stored => ({

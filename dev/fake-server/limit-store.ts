@@ -1,4 +1,4 @@
-import type { LimitStore, Usage } from '@lerem/server/auth/limit-store';
+import type { LimitStore, Usage } from '@lerem/server/limits/store';
 import { deleteWhere } from './delete-where';
 
 export function memoryLimitStore(): LimitStore {

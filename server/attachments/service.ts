@@ -1,11 +1,11 @@
 import { ATTACHMENT_LIMITS } from '@lerem/core/api/attachments';
 import { DAY, toIso } from '@lerem/core/time/units';
 import { isOwnerOrManager } from '../approvals/authority';
-import { spendOn } from '../auth/limits';
 import type { Database, Stores } from '../database/database';
 import type { Employee } from '../employees/store';
 import { cleanPhoto } from '../face/photo';
 import { ApiError } from '../http/api-error';
+import { spendOn } from '../limits/shared';
 
 export const MAX_UPLOADS_A_DAY = 30;
 

@@ -5,16 +5,23 @@ import {
 } from '@lerem/core/api/attendance';
 import type { Punch } from '@lerem/core/attendance/model';
 import { isProposed, type SentPunch } from '@lerem/core/attendance/sent';
-import { isInFuture } from '@lerem/core/attendance/trust';
+import { isInFuture } from '@lerem/core/attendance/status';
 import { z } from 'zod';
+import { requestOfAnyKind } from '../approvals/authority';
 import type { Stores } from '../database/database';
 import type { Employee } from '../employees/store';
-import { FIRST_MARGIN, neighboursOf, periodOf, punchesOf } from './revise';
-import type { NewPunch } from './store';
+import { neighboursOf, periodOf, punchesOf } from './revise';
+import {
+  FIRST_MARGIN,
+  type Context,
+  type LatestContext,
+  type NewPunch,
+  type Period,
+} from './store';
 import { judgePunches, refusal, resultOf } from './verdicts';
 
 /** A call's items with their verdicts, of which nothing is stored yet. */
-export interface Batch {
+interface Batch {
   results: PunchResult[];
   /** The punches that are new, as they were sent and as they are judged. */
   fresh: SentPunch[];
@@ -32,12 +39,15 @@ const outline = z
   })
   .catch({ id: '' });
 
+const compiledPunch = z.compile(checkedPunch);
+
 /** Gives each item its verdict, and the same one whenever it is sent again. */
 export async function judgeBatch(
   stores: Stores,
   employee: Employee,
   items: readonly unknown[],
   now: number,
+  latest?: LatestContext,
 ): Promise<Batch> {
   const read = items.map(readItem);
   const valid = read.flatMap(({ sent }) => sent ?? []);
@@ -46,13 +56,10 @@ export async function judgeBatch(
     return { results, fresh: [], added: [], before: [] };
   }
   const period = periodOf(valid.map(({ deviceTime }) => deviceTime));
+  const ids = valid.map(({ id }) => id);
   const { known, around, sites, faces, version } =
-    await stores.attendance.contextOf(
-      employee.id,
-      period,
-      FIRST_MARGIN,
-      valid.map(({ id }) => id),
-    );
+    (latest && asNext(latest, period, ids)) ??
+    (await stores.attendance.contextOf(employee.id, period, FIRST_MARGIN, ids));
 
   const results = new Map<string, PunchResult>();
   for (const punch of known) {
@@ -96,10 +103,25 @@ export async function judgeBatch(
   };
 }
 
+/**
+ * Punches that follow all the stored ones need no read of their own. They are
+ * taken to be new, since saving fails if an id is not.
+ */
+function asNext(
+  latest: LatestContext,
+  { from }: Period,
+  ids: string[],
+): Context | null {
+  const suffices =
+    latest.around.every(({ punch }) => punch.deviceTime < from) &&
+    ids.every(id => latest.faces.some(({ punchId }) => punchId === id));
+  return suffices ? { ...latest, known: [] } : null;
+}
+
 /** `id` is as it was spelled, so that the sender knows the answer for its own. */
 function readItem(item: unknown): { id: string; sent?: SentPunch } {
   const { id, proposal } = outline.parse(item);
-  const schema = proposal ? proposedPunch : checkedPunch;
+  const schema = proposal ? proposedPunch : compiledPunch;
   return { id, sent: schema.safeParse(item).data };
 }
 
@@ -114,5 +136,5 @@ async function proposalFault(
   if (isInFuture(sent.deviceTime, now)) {
     return 'correction_in_future';
   }
-  return (await stores.requests.byId(sent.id)) ? 'id_taken' : undefined;
+  return (await requestOfAnyKind(stores, sent.id)) ? 'id_taken' : undefined;
 }

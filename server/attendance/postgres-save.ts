@@ -1,5 +1,5 @@
 import type { Day } from '@lerem/core/attendance/model';
-import type { Revision } from '@lerem/core/attendance/revision';
+import type { Revision, SegmentLine } from '@lerem/core/attendance/revision';
 import type { StateChange } from '@lerem/core/attendance/timeline';
 import { toIso } from '@lerem/core/time/units';
 import pg from 'pg';
@@ -20,12 +20,12 @@ export async function savePunches(
   sql: Sql,
   employeeId: string,
   punches: NewPunch[],
-  { days, states, gone, madePrivate }: Revision,
+  { days, segments, states, gone, madePrivate }: Revision,
   version?: number,
 ): Promise<boolean> {
   const tables = [
     punches.map(toRow),
-    days.flatMap(day => segmentRows(employeeId, day)),
+    segments.map(segment => segmentRow(employeeId, segment)),
     days.map(day => dayRow(employeeId, day)),
     states.map(state => stateRow(employeeId, state)),
   ];
@@ -48,11 +48,11 @@ export async function savePunches(
   }
 }
 
-function segmentRows(employeeId: string, { date, timezone, segments }: Day) {
-  return segments.map(segment => ({
+function segmentRow(employeeId: string, segment: SegmentLine) {
+  return {
     employee_id: employeeId,
-    date,
-    timezone,
+    date: segment.date,
+    timezone: segment.timezone,
     in_punch_id: segment.inPunchId,
     out_punch_id: segment.outPunchId,
     starts_at: segment.start,
@@ -62,7 +62,7 @@ function segmentRows(employeeId: string, { date, timezone, segments }: Day) {
     break_minutes: segment.breakMinutes,
     held: segment.held,
     overlong: segment.overlong,
-  }));
+  };
 }
 
 function stateRow(
@@ -78,6 +78,6 @@ function dayRow(employeeId: string, day: Day) {
     date: day.date,
     corrected: day.corrected,
     stray_punch_ids: day.strayPunchIds,
-    answer: JSON.stringify(day),
+    answer: day,
   };
 }

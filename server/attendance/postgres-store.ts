@@ -1,55 +1,13 @@
-import { toIso } from '@lerem/core/time/units';
 import { CompiledQuery, sql as raw } from 'kysely';
-import { jsonRows } from '../database/json';
-import { statement, type Sql } from '../database/sql';
+import type { Sql } from '../database/sql';
+import { AROUND, contextReads } from './postgres-context';
 import { savePunches } from './postgres-save';
 import { fromRows, punchRows, type PunchRow } from './punch-rows';
-import type { AttendanceStore, Context, Timeline } from './store';
+import type { AttendanceStore } from './store';
 
 const DAYS_AS_JSON = raw.raw(
   `concat('[', string_agg(answer, ',' order by date), ']')`,
 );
-
-// A value in a subquery is hidden from the planner, which then keeps one plan.
-const [FROM, TO] = ['(select $2::timestamptz)', '(select $3::timestamptz)'];
-const IDS = 'any((select $5::uuid[])::uuid[])';
-const OWN = 'select * from punches where employee_id = $1 and device_time';
-
-const VERSION =
-  'coalesce((select version from private.punch_versions where employee_id = $1), 0)';
-const STATES = `
-  select since, state, in_at as "inAt", date from private.shift_states
-  where employee_id = $1`;
-
-const AROUND = punchRows(`(
-  (${OWN} < ${FROM} order by device_time desc limit (select $4::integer))
-  union all (${OWN} between ${FROM} and ${TO})
-  union all (${OWN} > ${TO} order by device_time limit (select $4::integer))
-) p`);
-
-const readContext = statement<{
-  context: Omit<Context, 'around'> & { around: PunchRow[] };
-}>(`
-  select row_to_json(context) as context from (
-    select ${AROUND} as around,
-      ${jsonRows(`
-        select id, employee_id as "employeeId", face_status as "faceStatus",
-          place_fault as "placeFault"
-        from punches where id = ${IDS}`)} as known,
-      ${jsonRows(`
-        select id, name, lat, lng, radius_m as "radiusM"
-        from employee_sites join sites on id = site_id where employee_id = $1`)} as sites,
-      ${jsonRows(`
-        select punch_id as "punchId", score, reused from private.face_checks
-        where employee_id = $1 and punch_id = ${IDS}`)} as faces,
-      ${VERSION} as version
-  ) context`);
-
-const readTimeline = statement<Timeline>(`
-  select ${VERSION} as version, ${jsonRows(`
-    (${STATES} and since <= ${FROM} order by since desc limit 1)
-    union all (${STATES} and since > ${FROM} and since <= ${TO})
-    order by since`)} as states`);
 
 export function postgresAttendanceStore(sql: Sql): AttendanceStore {
   async function readPunches(json: string, parameters: unknown[]) {
@@ -69,11 +27,7 @@ export function postgresAttendanceStore(sql: Sql): AttendanceStore {
     punchesAround: (employeeId, { from, to }, margin) =>
       readPunches(AROUND, [employeeId, from, to, margin]),
 
-    async contextOf(employeeId, { from, to }, margin, punchIds) {
-      const parameters = [employeeId, from, to, margin, punchIds];
-      const { context } = (await readContext(sql, parameters))[0]!;
-      return { ...context, around: fromRows(context.around) };
-    },
+    ...contextReads(sql),
 
     save: (...change) => savePunches(sql, ...change),
 
@@ -132,20 +86,6 @@ export function postgresAttendanceStore(sql: Sql): AttendanceStore {
         order by e.place
       `.execute(sql);
       return rows.map(row => row.days);
-    },
-
-    async timeline(employeeId, { from, to }) {
-      const { states, version } = (
-        await readTimeline(sql, [employeeId, from, to])
-      )[0]!;
-      return {
-        version,
-        states: states.map(state => ({
-          ...state,
-          since: toIso(state.since),
-          inAt: toIso(state.inAt),
-        })),
-      };
     },
   };
 }

@@ -6,10 +6,10 @@ import { toIso } from '@lerem/core/time/units';
 
 const TITLES: Record<Language, Record<PunchKind, string>> = {
   en: {
-    in: 'Forgotten clock-in',
-    out: 'Forgotten clock-out',
-    break_start: 'Missed start of a break',
-    break_end: 'Missed end of a break',
+    in: 'Missing clock-in',
+    out: 'Missing clock-out',
+    break_start: 'Missing start of a break',
+    break_end: 'Missing end of a break',
   },
   ar: {
     in: 'بصمة دخول ناقصة',
@@ -37,6 +37,10 @@ export function proposalForm(
     title: TITLES[language][kind],
     details: proposal.note,
     forDate,
-    correction: { add: [{ kind, time: toIso(deviceTime) }], setAside: [] },
+    correction: {
+      add: [{ kind, time: toIso(deviceTime) }],
+      setAside: [],
+      refusedPunchId: proposal.refusedPunchId,
+    },
   };
 }

@@ -7,10 +7,12 @@ import {
 import { toIso, toMs, type Instant } from '@lerem/core/time/units';
 import type { Stores } from '../database/database';
 import { ApiError } from '../http/api-error';
-import type { NewPunch, Period, StoredPunch } from './store';
-
-/** Two days of punches and a little more, which is nearly always enough. */
-export const FIRST_MARGIN = 10;
+import {
+  FIRST_MARGIN,
+  type NewPunch,
+  type Period,
+  type StoredPunch,
+} from './store';
 
 export function periodOf(instants: readonly Instant[]): Period {
   const times = instants.map(toMs);
@@ -51,7 +53,7 @@ export function punchesOf(stored: readonly StoredPunch[]): Punch[] {
   return stored.map(({ punch }) => punch);
 }
 
-export interface Change {
+interface Change {
   /** The neighbours as the stored days reflect them. */
   before: Punch[];
   /** The same punches as they are now, if any was altered. */

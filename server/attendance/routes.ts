@@ -11,10 +11,18 @@ export function attendanceRoutes(app: FastifyInstance, deps: Deps): void {
   const { db, settings } = deps;
   const count = createCounter(settings.recordsPerEmployee, 'punches', 'day');
 
-  route(app, api.syncPunches, async ({ employee, body: { punches } }) => {
-    count(employee.id, deps.now(), punches.length);
-    return { results: await receivePunches(db, employee, punches, deps.now()) };
-  });
+  route(
+    app,
+    api.syncPunches,
+    async ({ employee, body: { punches }, atHand }) => {
+      const now = deps.now();
+      count(employee.id, now, punches.length);
+      return {
+        results: await receivePunches(db, employee, punches, now, atHand),
+      };
+    },
+    db.attendance.bearerWithContext,
+  );
 
   route(app, api.getToday, async ({ employee }) =>
     rawJson(await todayAnswer(db, employee, deps.now())),

@@ -4,7 +4,13 @@ import type { Revision } from '@lerem/core/attendance/revision';
 import type { StateChange } from '@lerem/core/attendance/timeline';
 import type { Place, Site } from '@lerem/core/geo/geofence';
 import type { DateRange } from '@lerem/core/time/dates';
+import type { BearerReader } from '../auth/store';
 import type { Verdict } from '../face/store';
+
+/** Two days of punches and a little more, which is nearly always enough. */
+export const FIRST_MARGIN = 10;
+/** A shift's photos, which a phone that was offline sends before its punches. */
+export const LATEST_FACES = 4;
 
 /** Instants, with both ends included. */
 export interface Period {
@@ -36,6 +42,9 @@ export interface Context {
   version: number;
 }
 
+/** The last `FIRST_MARGIN` punches and the last `LATEST_FACES` verdicts. */
+export type LatestContext = Omit<Context, 'known'>;
+
 export interface Timeline extends Pick<Context, 'version'> {
   states: StateChange[];
 }
@@ -58,7 +67,7 @@ export interface AttendanceStore {
     period: Period,
     margin: number,
   ): Promise<StoredPunch[]>;
-  /** In one round trip, since every punch asks. */
+  bearerWithContext: BearerReader<LatestContext>;
   contextOf(
     employeeId: string,
     period: Period,
@@ -93,4 +102,6 @@ export interface AttendanceStore {
   ): Promise<string[]>;
   /** The state in force when the period begins, and the changes within it. */
   timeline(employeeId: string, period: Period): Promise<Timeline>;
+  /** The timeline holds the last state alone. */
+  bearerWithTimeline: BearerReader<Timeline>;
 }

@@ -9,13 +9,14 @@ import { openRequest } from '../requests/open';
 import { judgeBatch } from './batch';
 import { proposalForm } from './proposal-form';
 import { applyChange, punchesOf, revisionOf } from './revise';
+import type { LatestContext } from './store';
 
 /** Such a punch opens no request and notifies nobody. */
 const isPlain = ({ status, faceStatus }: PunchResult) =>
   status === 'done' && faceStatus === 'matched';
 
 /**
- * Plain punches take one read and one write. Any others, and those that another
+ * Plain punches take one write. Any others, and those that another
  * change overtook, are judged again in a transaction.
  */
 export async function receivePunches(
@@ -23,8 +24,9 @@ export async function receivePunches(
   employee: Employee,
   items: readonly unknown[],
   now: number,
+  latest?: LatestContext,
 ): Promise<PunchResult[]> {
-  const batch = await judgeBatch(db, employee, items, now);
+  const batch = await judgeBatch(db, employee, items, now, latest);
   const { results, added, version } = batch;
   const stored =
     results.every(isPlain) &&

@@ -4,8 +4,8 @@ import type { Language } from '@lerem/core/api/fields';
 import { DAY, MINUTE, toIso } from '@lerem/core/time/units';
 import type { Deps } from '../deps';
 import { ApiError } from '../http/api-error';
+import { signInCallsFrom, spendOn, type Limit } from '../limits/shared';
 import { codeMail } from './code-mail';
-import { signInCallsFrom, spendOn, type Limit } from './limits';
 import { digest } from './secrets';
 import { signIn } from './sessions';
 

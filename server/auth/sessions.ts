@@ -3,9 +3,9 @@ import { DAY, HOUR, MINUTE, toIso, toMs } from '@lerem/core/time/units';
 import type { Deps } from '../deps';
 import type { Employee } from '../employees/store';
 import { ApiError } from '../http/api-error';
-import { spend } from './limits';
+import { spend } from '../limits/shared';
 import { digest, newSecret } from './secrets';
-import type { TokenPair } from './store';
+import type { BearerReader, TokenPair } from './store';
 
 export const ACCESS_TOKEN_MS = HOUR;
 export const IDLE_SESSION_MS = 90 * DAY;
@@ -20,6 +20,7 @@ export interface Caller {
   employee: Employee;
   sessionId: string;
   expiresAt: number;
+  atHand?: unknown;
 }
 
 const signInAgain = () => new ApiError('unauthorized', 'Sign in again.');
@@ -68,10 +69,10 @@ export async function signIn(
   return startSession(deps, subject);
 }
 
-async function findBearer({ db, now }: SessionDeps, accessToken: string) {
-  const bearer = await db.auth.bearer(digest(accessToken));
+async function findBearer(read: BearerReader, token: string, now: number) {
+  const bearer = await read(digest(token));
   const expiresAt = bearer ? toMs(bearer.issuedAt) + ACCESS_TOKEN_MS : 0;
-  if (!bearer || expiresAt <= now()) {
+  if (!bearer || expiresAt <= now) {
     throw signInAgain();
   }
   return { ...bearer, expiresAt };
@@ -80,18 +81,19 @@ async function findBearer({ db, now }: SessionDeps, accessToken: string) {
 export async function authenticate(
   deps: SessionDeps,
   accessToken: string,
+  read: BearerReader = deps.db.auth.bearer,
 ): Promise<Caller> {
-  let bearer = await findBearer(deps, accessToken);
+  let bearer = await findBearer(read, accessToken, deps.now());
   if (!bearer.employee) {
     // HR may have set the profile up since the sign-in.
     await linkEmployee(deps, bearer.subject);
-    bearer = await findBearer(deps, accessToken);
+    bearer = await findBearer(read, accessToken, deps.now());
   }
-  const { employee, sessionId, expiresAt } = bearer;
+  const { employee, sessionId, expiresAt, atHand } = bearer;
   if (!employee) {
     throw new ApiError('no_profile', 'Your account is not set up by HR yet.');
   }
-  return { employee, sessionId, expiresAt };
+  return { employee, sessionId, expiresAt, atHand };
 }
 
 /**

@@ -9,7 +9,7 @@ import {
 } from '@lerem/core/attendance/correction';
 import type { Day, Punch } from '@lerem/core/attendance/model';
 import { changedDays } from '@lerem/core/attendance/revision';
-import { isInFuture } from '@lerem/core/attendance/trust';
+import { isInFuture } from '@lerem/core/attendance/status';
 import { toIso } from '@lerem/core/time/units';
 import { applyChange, neighboursOf, punchesOf } from '../attendance/revise';
 import type { Stores } from '../database/database';

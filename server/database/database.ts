@@ -1,11 +1,11 @@
 import type { AttachmentStore } from '../attachments/store';
 import type { AttendanceStore } from '../attendance/store';
-import type { LimitStore } from '../auth/limit-store';
 import type { AuthStore } from '../auth/store';
 import type { CalendarStore } from '../calendar/store';
 import type { EmployeeStore } from '../employees/store';
 import type { FaceStore } from '../face/store';
 import type { LeaveStore } from '../leave/store';
+import type { LimitStore } from '../limits/store';
 import type { LocationStore } from '../locations/store';
 import type { NotificationStore } from '../notifications/store';
 import type { PasskeyStore } from '../passkeys/store';

@@ -17,7 +17,7 @@ const TEMPLATE = [
   { x: 70.73, y: 92.2, landmarks: [54, 64] },
 ];
 
-export interface Face {
+interface Face {
   embedding: Embedding;
   /** The length of the model's output: short for a blurred or sideways face. */
   strength: number;

@@ -9,7 +9,7 @@ export interface Reference {
   fingerprint: Uint8Array | null;
 }
 
-export interface NewReference {
+interface NewReference {
   photo: KeptPhoto;
   embedding: Embedding;
   modelHash: string;

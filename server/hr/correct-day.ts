@@ -6,7 +6,8 @@ import { standingOf } from '@lerem/core/attendance/standing';
 import { minutesBetween } from '@lerem/core/time/units';
 import { z } from 'zod';
 import { beginRequest } from '../approvals/submission';
-import { FIRST_MARGIN, periodOf, punchesOf } from '../attendance/revise';
+import { periodOf, punchesOf } from '../attendance/revise';
+import { FIRST_MARGIN } from '../attendance/store';
 import {
   employeeOn,
   previewCorrection,

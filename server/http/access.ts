@@ -14,8 +14,10 @@ export function guardAccess(app: FastifyInstance, deps: Deps): void {
     'minute',
   );
   app.decorateRequest('employee', null);
+  app.decorateRequest('atHand', undefined);
   app.addHook('onRequest', async request => {
-    const access = request.routeOptions.config.endpoint?.access ?? 'public';
+    const { endpoint, readBearer } = request.routeOptions.config;
+    const access = endpoint?.access ?? 'public';
     if (access === 'public') {
       return;
     }
@@ -23,8 +25,11 @@ export function guardAccess(app: FastifyInstance, deps: Deps): void {
     if (!token) {
       throw new ApiError('unauthorized', 'Send a bearer token.');
     }
-    const { employee } = await app.gates.calls(() => authenticate(deps, token));
+    const { employee, atHand } = await app.gates.calls(() =>
+      authenticate(deps, token, readBearer),
+    );
     request.employee = employee;
+    request.atHand = atHand;
     countCall(employee.id, deps.now());
     if (access === 'manager' && !employee.isManager) {
       throw new ApiError('forbidden', 'Only managers can do this.');

@@ -22,7 +22,10 @@ const protect = helmet({
 
 /** What every answer carries. */
 export function addHeaders(reply: FastifyReply, now: number): FastifyReply {
-  protect(reply.request.raw, reply.raw, () => {});
+  // These speak to a browser that opens or embeds an answer, and it sends no token.
+  if (!reply.request.headers.authorization) {
+    protect(reply.request.raw, reply.raw, () => {});
+  }
   return reply
     .header(SERVER_TIME_HEADER, now)
     .header('cache-control', 'no-store');

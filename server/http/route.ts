@@ -1,6 +1,7 @@
 import type { Answer, Endpoint, Received } from '@lerem/core/api/endpoint';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import type { BearerReader } from '../auth/store';
 import type { Employee } from '../employees/store';
 import { checkInput } from './check-input';
 import type { Gate } from './gate';
@@ -10,12 +11,14 @@ import { checkPhotoHeaders, photoBytes, readPhotoForm } from './photo-form';
 declare module 'fastify' {
   interface FastifyContextConfig {
     endpoint?: Endpoint;
+    readBearer?: BearerReader;
   }
   interface FastifyInstance {
     gates: { calls: Gate; photoBytes: Gate };
   }
   interface FastifyRequest {
     employee: Employee | null;
+    atHand: unknown;
   }
 }
 
@@ -28,9 +31,11 @@ export function rawJson(text: string): RawJson {
   return new RawJson(text);
 }
 
-export type Call<E extends Endpoint> = Received<E> & {
+type Call<E extends Endpoint, AtHand = unknown> = Received<E> & {
   employee: E['access'] extends 'public' ? null : Employee;
   photo: E extends { photoForm: object } ? Buffer : undefined;
+  /** What the route's `readBearer` read before the body arrived. */
+  atHand?: AtHand;
   request: FastifyRequest;
   reply: FastifyReply;
 };
@@ -43,10 +48,11 @@ type Result<E extends Endpoint> = E extends { response: object }
  * Serves an endpoint. The handler gets checked input, and its answer is cut
  * down to the declared fields.
  */
-export function route<E extends Endpoint>(
+export function route<E extends Endpoint, AtHand>(
   app: FastifyInstance,
   endpoint: E,
-  handler: (call: Call<E>) => Result<E> | Promise<Result<E>>,
+  handler: (call: Call<E, AtHand>) => Result<E> | Promise<Result<E>>,
+  readBearer?: BearerReader<AtHand>,
 ): void {
   const { method, path, params, query, body, photoForm } = endpoint;
   const response = endpoint.response && z.compile(endpoint.response);
@@ -66,9 +72,10 @@ export function route<E extends Endpoint>(
       photoForm: checkInput(photoForm, form?.fields),
       photo: form?.photo,
       employee: request.employee,
+      atHand: request.atHand,
       request,
       reply,
-    } as Call<E>;
+    } as Call<E, AtHand>;
     const result = await app.gates.calls(async () => handler(call));
     if (!response) {
       return result;
@@ -96,7 +103,7 @@ export function route<E extends Endpoint>(
     method,
     url: path,
     bodyLimit: maxJsonBytes(path),
-    config: { endpoint },
+    config: { endpoint, readBearer },
     handler: photoForm ? answerWithPhoto : answer,
   });
 }

@@ -15,10 +15,15 @@ export function locationRoutes(app: FastifyInstance, deps: Deps): void {
     'day',
   );
 
-  route(app, syncLocations, ({ employee, body }) => {
-    countPoints(employee.id, deps.now(), body.points.length);
-    return syncPoints(deps.db, employee, body.points, deps.now());
-  });
+  route(
+    app,
+    syncLocations,
+    ({ employee, body, atHand }) => {
+      countPoints(employee.id, deps.now(), body.points.length);
+      return syncPoints(deps.db, employee, body.points, deps.now(), atHand);
+    },
+    deps.db.attendance.bearerWithTimeline,
+  );
 
   route(app, getSharing, ({ employee, query }) =>
     sharingOn(deps.db, employee, query.date, deps.now()),

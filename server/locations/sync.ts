@@ -1,9 +1,10 @@
 import { locationPoint, type LocationPoint } from '@lerem/core/api/attendance';
 import { holds, privateStretches } from '@lerem/core/attendance/timeline';
-import { isInFuture } from '@lerem/core/attendance/trust';
+import { isInFuture } from '@lerem/core/attendance/status';
 import { toIso, toMs } from '@lerem/core/time/units';
 import { z } from 'zod';
 import { periodOf } from '../attendance/revise';
+import type { Timeline } from '../attendance/store';
 import type { Stores } from '../database/database';
 import type { Employee } from '../employees/store';
 import { oldestKept } from './retention';
@@ -22,6 +23,7 @@ export async function syncPoints(
   employee: Employee,
   items: readonly unknown[],
   now: number,
+  latest?: Timeline,
 ): Promise<{ stored: number; discarded: number }> {
   const timely = items
     .flatMap(item => compiledPoint.safeParse(item).data ?? [])
@@ -32,10 +34,11 @@ export async function syncPoints(
   }
 
   const period = periodOf(timely.map(({ time }) => time));
-  const { states, version } = await stores.attendance.timeline(
-    employee.id,
-    period,
-  );
+  const { states, version } = latest?.states.every(
+    ({ since }) => since <= period.from,
+  )
+    ? latest
+    : await stores.attendance.timeline(employee.id, period);
   const privateTime = privateStretches(states);
   const kept = timely
     .filter(({ time }) => !privateTime.some(stretch => holds(stretch, time)))

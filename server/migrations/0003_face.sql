@@ -29,6 +29,7 @@ create table private.face_checks (
   checked_at timestamptz not null,
   primary key (employee_id, punch_id)
 );
+create index on private.face_checks (employee_id, checked_at);
 
 create table private.punch_photos (
   employee_id uuid not null references employees on delete cascade,

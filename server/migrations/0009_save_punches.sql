@@ -42,11 +42,13 @@ begin
 
   insert into punches select * from json_populate_recordset(null::punches, new_punches);
 
-  insert into segments select * from json_populate_recordset(null::segments, new_segments)
-  on conflict (employee_id, date, in_punch_id) do update set
-    timezone = excluded.timezone, out_punch_id = excluded.out_punch_id, ends_at = excluded.ends_at,
-    status = excluded.status, minutes = excluded.minutes, break_minutes = excluded.break_minutes,
-    held = excluded.held, overlong = excluded.overlong;
+  if new_segments::text <> '[]' then
+    insert into segments select * from json_populate_recordset(null::segments, new_segments)
+    on conflict (employee_id, date, in_punch_id) do update set
+      timezone = excluded.timezone, out_punch_id = excluded.out_punch_id, ends_at = excluded.ends_at,
+      status = excluded.status, minutes = excluded.minutes, break_minutes = excluded.break_minutes,
+      held = excluded.held, overlong = excluded.overlong;
+  end if;
 
   insert into private.days select * from json_populate_recordset(null::private.days, new_days)
   on conflict (employee_id, date) do update set

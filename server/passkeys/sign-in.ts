@@ -6,9 +6,9 @@ import {
   type AuthenticationResponseJSON,
 } from '@simplewebauthn/server';
 import { z } from 'zod';
-import { signInCallsFrom, spend } from '../auth/limits';
 import { startSession } from '../auth/sessions';
 import type { Deps } from '../deps';
+import { signInCallsFrom, spend } from '../limits/shared';
 import {
   CHALLENGE_MS,
   issueChallenge,

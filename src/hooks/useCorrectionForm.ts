@@ -13,7 +13,7 @@ import {
 } from '@lerem/core/attendance/correction';
 import type { PunchKind } from '@lerem/core/attendance/model';
 import { changedDays } from '@lerem/core/attendance/revision';
-import { isInFuture } from '@lerem/core/attendance/trust';
+import { isInFuture } from '@lerem/core/attendance/status';
 import {
   draftInstants,
   toCorrection,

@@ -136,6 +136,20 @@ describeContract('punches', world => {
     ]);
   });
 
+  it('stores no second punch under a used id, though it comes last and has a face check', async () => {
+    const [owner, other] = [await hireWorker(world), await hireWorker(world)];
+    const { id } = await owner.punch('in', '08:00');
+    world.clock.set(at('09:00'));
+    const later = await other.checked('out', '09:00', { id });
+
+    expect(await other.send(later)).toMatchObject([{ code: 'id_taken' }]);
+    expect(await owner.send(later)).toMatchObject([{ status: 'done' }]);
+    expect(await other.days()).toEqual([]);
+    expect(await owner.days()).toMatchObject([
+      { punches: [{ kind: 'in' }], segments: [{ status: 'open' }] },
+    ]);
+  });
+
   it('tells nothing of a colleague’s punch, and lends none of their face checks', async () => {
     const [owner, other] = [await hireWorker(world), await hireWorker(world)];
     const item = await owner.checked('in', '08:00', north(500));

@@ -1,8 +1,9 @@
 import { deriveDays } from '@lerem/core/attendance/days';
+import { pairPunches } from '@lerem/core/attendance/pairing';
 import {
   holds,
   privateStretches,
-  stateChanges,
+  statesOf,
 } from '@lerem/core/attendance/timeline';
 import { HOUR, toIso, toMs } from '@lerem/core/time/units';
 import { reviewPunch } from '@lerem/server/attendance/review';
@@ -141,7 +142,7 @@ describeContract('stored days', world => {
       each => each.punch,
     );
     const days = deriveDays(punches);
-    const states = stateChanges(punches);
+    const states = statesOf(pairPunches(punches));
     const stored = await attendance.days(employeeId, {
       from: '2000-01-01',
       to: '2100-01-01',

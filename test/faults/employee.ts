@@ -3,7 +3,7 @@ import type { PunchKind } from '@lerem/core/attendance/model';
 import type { ShiftState } from '@lerem/core/attendance/state-machine';
 import type { Coordinates } from '@lerem/core/geo/distance';
 import { DAY, HOUR, MINUTE, SECOND } from '@lerem/core/time/units';
-import { proposeClockOut } from '../../src/services/punch/forgotten-clock-out';
+import { proposePunch } from '../../src/services/punch/proposal';
 import type { Device } from '../../src/types/device';
 import { launchApp, quiet } from '../fakes/app';
 import type { Handset } from '../fakes/handset';
@@ -67,7 +67,9 @@ export async function startEmployee({
       const at = clock.now() - SECOND;
       return [
         { kind, at, earns: false },
-        await survives(async () => proposeClockOut(account, at, '')),
+        await survives(async () =>
+          proposePunch(account, { kind, at, note: '' }),
+        ),
       ];
     }
     const earns = kind !== 'out' || !chance.oneIn(10);

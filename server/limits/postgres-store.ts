@@ -1,6 +1,6 @@
 import { sql as raw } from 'kysely';
 import type { Sql } from '../database/sql';
-import type { LimitStore } from './limit-store';
+import type { LimitStore } from './store';
 
 export function postgresLimitStore(sql: Sql): LimitStore {
   const among = (keys: string[]) => raw<boolean>`key = any(${keys})`;
