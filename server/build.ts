@@ -73,6 +73,7 @@ await build({
   outdir: dist,
   tsconfig: 'tsconfig.json',
   bundle: true,
+  splitting: true,
   external: Object.keys(dependencies),
   platform: 'node',
   format: 'esm',

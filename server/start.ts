@@ -9,7 +9,6 @@ import { postgresDatabase } from './database/postgres';
 import type { Deps } from './deps';
 import { faceJobs } from './face/jobs';
 import { createOnnxMatcher } from './face/onnx-matcher';
-import { serveMetrics } from './health/metrics';
 import { startHrCommands } from './hr/commands';
 import { startJobs } from './jobs/scheduler';
 import { locationJobs } from './locations/jobs';
@@ -78,6 +77,7 @@ export async function startServer(
       host: settings.METRICS_HOST,
       port: settings.METRICS_PORT,
     };
+    const { serveMetrics } = await import('./health/metrics');
     await serveMetrics(app, callPool, address);
   }
   await app.listen({

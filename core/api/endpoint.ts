@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 /** Who may call: anyone, an active employee, or one flagged `isManager`. */
 export type Access = 'public' | 'employee' | 'manager';
@@ -49,3 +49,6 @@ export function fillPath(
  * proxy or a Wi-Fi sign-in page.
  */
 export const SERVER_TIME_HEADER = 'lerem-time';
+
+/** What any endpoint answers when it refuses. */
+export const errorBody = z.object({ code: z.string(), message: z.string() });

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 /** Every refusal of a whole call, with its HTTP status. The app translates the code. */
 export const ERROR_STATUS = {
   invalid_input: 400,
@@ -38,5 +36,3 @@ export const ERROR_STATUS = {
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
-
-export const errorBody = z.object({ code: z.string(), message: z.string() });

@@ -9,9 +9,11 @@ export interface Model {
 export type Models = Record<'detect' | 'landmark' | 'feature', Model>;
 
 export function loadModel(file: string): Promise<Model> {
-  // The default of one thread for each core costs four times the CPU.
   return InferenceSession.create(file, {
+    // The default of one thread for each core costs four times the CPU.
     intraOpNumThreads: 1,
+    // It would set aside a second block of memory, and gains no speed.
+    enableMemPattern: false,
     logSeverityLevel: 3,
   });
 }

@@ -8,8 +8,11 @@ import {
   syncLocations,
   syncPunches,
 } from '@lerem/core/api/attendance';
-import type { Access, Endpoint } from '@lerem/core/api/endpoint';
-import { errorBody } from '@lerem/core/api/errors';
+import {
+  errorBody,
+  type Access,
+  type Endpoint,
+} from '@lerem/core/api/endpoint';
 import type { FastifyInstance, FastifySchema } from 'fastify';
 import { z } from 'zod';
 import { version } from '../package.json';

@@ -1,12 +1,12 @@
 import axios, { type AxiosResponse } from 'axios';
 import {
+  errorBody,
   fillPath,
   SERVER_TIME_HEADER,
   type Answer,
   type Endpoint,
   type Sent,
 } from '@lerem/core/api/endpoint';
-import { errorBody } from '@lerem/core/api/errors';
 import { SECOND } from '@lerem/core/time/units';
 import type { Device } from '../../types/device';
 import type { FailureCode } from '../../types/failure';
