@@ -3,6 +3,8 @@ import type { Language } from '@lerem/core/api/fields';
 import type { RequestForm } from '@lerem/core/api/requests';
 import type { PunchKind } from '@lerem/core/attendance/model';
 import { toIso } from '@lerem/core/time/units';
+import { timeInZone } from '@lerem/core/time/zones';
+import type { Employee } from '../employees/store';
 
 const TITLES: Record<Language, Record<PunchKind, string>> = {
   en: {
@@ -28,13 +30,13 @@ const TITLES: Record<Language, Record<PunchKind, string>> = {
 /** The request for a proposed punch, titled as its sender would have. */
 export function proposalForm(
   { id, kind, deviceTime, proposal }: ProposedPunch,
-  language: Language,
+  { language, timezone }: Employee,
   forDate: string | undefined,
 ): RequestForm {
   return {
     id,
     type: 'attendance_correction',
-    title: TITLES[language][kind],
+    title: `${TITLES[language][kind]} ${timeInZone(deviceTime, timezone)}`,
     details: proposal.note,
     forDate,
     correction: {

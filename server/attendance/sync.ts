@@ -62,7 +62,7 @@ export async function syncPunches(
     const { placed } = pairPunches([...before, ...punchesOf(added)]);
     for (const proposal of proposals) {
       const date = placed.find(({ punch }) => punch.id === proposal.id)?.date;
-      const form = proposalForm(proposal, employee.language, date);
+      const form = proposalForm(proposal, employee, date);
       await openRequest(stores, employee, form, now);
     }
   }
