@@ -3,6 +3,9 @@ import { HOUR, MINUTE, toMs } from '../time/units';
 
 const USUAL_SHIFT_MS = 8 * HOUR;
 
+/** Beyond this, a forgotten clock-out is likelier than overtime. */
+const LIKELY_OVERTIME_MS = 2 * HOUR;
+
 export interface ClockOutRange {
   earliest: number;
   suggested: number;
@@ -27,7 +30,7 @@ export function clockOutRange(
   return { earliest, suggested: Math.max(earliest, wholeMinute(likely)) };
 }
 
-export function clockOutFault(
+export function proposedTimeFault(
   at: number,
   { earliest }: ClockOutRange,
   now: number,
@@ -36,6 +39,22 @@ export function clockOutFault(
     return 'too_early';
   }
   return at > now ? 'in_future' : null;
+}
+
+/** A shift that ended long ago, with no punch since and no shift soon after it. */
+export function outlastedShift(
+  lastPunchAt: string,
+  shifts: readonly Shift[],
+  now: number,
+): Shift | undefined {
+  return shifts.find(({ endsAt }) => {
+    const end = toMs(endsAt);
+    const limit = end + LIKELY_OVERTIME_MS;
+    const goesOn = shifts.some(
+      next => toMs(next.endsAt) > end && toMs(next.startsAt) < limit,
+    );
+    return end > toMs(lastPunchAt) && now >= limit && !goesOn;
+  });
 }
 
 function wholeMinute(ms: number): number {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -25,6 +25,9 @@ export function useDecisionForm(kind: RequestKind, id: string) {
   const [status, setStatus] = useState<Decision['status'] | null>(null);
   const [done, setDone] = useState(false);
   const form = useForm({ resolver, defaultValues: { comment: '' } });
+
+  // "Request approved" of the one before would seem to be about this one.
+  useEffect(() => toast.dismiss(), [toast]);
 
   return {
     control: form.control,

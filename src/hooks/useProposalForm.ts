@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { clockOutFault } from '@lerem/core/reminders/forgotten';
+import { proposedTimeFault } from '@lerem/core/reminders/forgotten';
 import { dateInZone, instantInZone, timeInZone } from '@lerem/core/time/zones';
 import {
   proposalRange,
@@ -37,7 +37,7 @@ export function useProposalForm(draft: ProposalDraft) {
     setNote,
     now,
     earliest: range.earliest,
-    fault: clockOutFault(at, range, now),
+    fault: proposedTimeFault(at, range, now),
     submit: () =>
       services.attempt(() => proposePunch(account, { ...draft, at, note })),
   };

@@ -6,7 +6,7 @@ import { useCamera } from './useCamera';
 import { useWatched } from './useWatched';
 
 /** The whole punch flow. It starts when mounted, and asks for permissions itself. */
-export function usePunch(kind: PunchKind) {
+export function usePunch(kind: PunchKind, close: () => void) {
   const account = useAccount();
   const flow = useMemo(() => createPunchFlow(account, kind), [account, kind]);
   const state = useWatched(flow.state);
@@ -18,6 +18,14 @@ export function usePunch(kind: PunchKind) {
     void flow.start();
     return flow.stop;
   }, [flow]);
+
+  // A confirmation that was seen and pocketed must not be in the way of the next punch.
+  useEffect(() => {
+    const { foreground } = account;
+    return foreground.subscribe(
+      () => !foreground.get() && flow.state.get().step === 'done' && close(),
+    );
+  }, [account, flow, close]);
 
   return {
     state,

@@ -1,6 +1,7 @@
 import type { SerializedError } from '@reduxjs/toolkit';
 import { useCallback, useMemo, useState } from 'react';
-import type { Failure, FailureCode, Outcome } from '../types/failure';
+import { isUnreached } from '../services/failure';
+import type { Failure, Outcome } from '../types/failure';
 import type { Remote } from '../types/remote';
 import { useOnline } from './useOnline';
 
@@ -15,7 +16,6 @@ interface QueryResult<T> {
 }
 
 const BUG: Failure = { code: 'internal' };
-const UNREACHED: FailureCode[] = ['offline', 'timeout'];
 
 export function useRemote<T>(query: QueryResult<T>): Remote<T> {
   const { currentData: data, error, isUninitialized, refetch } = query;
@@ -34,8 +34,7 @@ export function useRemote<T>(query: QueryResult<T>): Remote<T> {
   const failure = error && !loading ? asFailure(error) : null;
   const updatedAt =
     data === undefined ? null : (query.fulfilledTimeStamp ?? null);
-  const offline =
-    !online || (failure !== null && UNREACHED.includes(failure.code));
+  const offline = !online || isUnreached(failure);
 
   return useMemo(
     () => ({ data, loading, refreshing, failure, offline, updatedAt, refresh }),

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { PunchKind } from '@lerem/core/attendance/model';
-import type { ShiftStatus } from '@lerem/core/attendance/status';
+import type { TodayView } from '../types/attendance';
 import { useAccount } from './useAccount';
 import { useProfile } from './useProfile';
 import { useDevice } from './useRuntime';
 
 /** Opens a punch, or whatever has to come before it. */
-export function useStartPunch(status: ShiftStatus | undefined) {
+export function useStartPunch(today: TodayView | undefined) {
   const navigation = useNavigation();
   const { permissions } = useDevice();
   const { faceEnrolled } = useProfile();
   const { introduction } = useAccount();
   const [askingWhen, setAskingWhen] = useState(false);
-  const forgotten = status?.state !== 'off' && status?.forgotten;
+  const overdue = today?.overdue;
 
   async function open(kind: PunchKind) {
     const statuses = await Promise.all([
@@ -38,11 +38,11 @@ export function useStartPunch(status: ShiftStatus | undefined) {
 
   return {
     start: (kind: PunchKind) =>
-      kind === 'out' && forgotten ? setAskingWhen(true) : open(kind),
+      kind === 'out' && overdue ? setAskingWhen(true) : open(kind),
     forgottenSheet: {
       visible: askingWhen,
       onClose: () => setAskingWhen(false),
-      onClockOutNow: forgotten ? clockOutNow : undefined,
+      onClockOutNow: overdue ? clockOutNow : undefined,
     },
   };
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { attentionFirst } from '@lerem/core/team/attention';
 import { dateInZone } from '@lerem/core/time/zones';
 import { teamApi } from '../redux/endpoints/team';
+import { reaches } from '../services/attendance/today';
 import { useRefreshWhileShown } from './useRefreshWhileShown';
 import { useRefetchAll, useRemote, useRemoteOfBoth } from './useRemote';
 
@@ -28,13 +29,6 @@ export function useTeam() {
 export function useMemberToday(id: string, timezone: string) {
   const query = teamApi.useMemberTodayQuery(id);
   const today = dateInZone(useRefreshWhileShown(query.refetch), timezone);
-  const days = query.currentData?.days.filter(({ date, segments }) =>
-    segments.some(
-      ({ status, end }) =>
-        date === today ||
-        status === 'open' ||
-        (end && dateInZone(end, timezone) === today),
-    ),
-  );
+  const days = query.currentData?.days.filter(day => reaches(day, today));
   return useRemote({ ...query, currentData: days });
 }

@@ -7,9 +7,9 @@ export interface ToastMessage {
   tone: 'good' | 'bad';
 }
 
-export const ShowToastContext = createContext<(toast: ToastMessage) => void>(
-  () => {},
-);
+export const ShowToastContext = createContext<
+  (toast: ToastMessage | null) => void
+>(() => {});
 
 /** Shows a short result, and reads it out to a screen reader. */
 export function useToast() {
@@ -25,6 +25,6 @@ export function useToast() {
     };
     const outcome = (cause: Failure | null, text: string) =>
       cause ? failure(cause) : success(text);
-    return { success, error, failure, outcome };
+    return { success, error, failure, outcome, dismiss: () => show(null) };
   }, [show]);
 }

@@ -16,6 +16,7 @@ const SHILAN = {
   lng: 44.01,
   label: 'Shilan · 1 min',
   color: '#62C268',
+  onTop: false,
 };
 const onPinPress = jest.fn();
 

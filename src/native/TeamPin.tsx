@@ -18,6 +18,7 @@ export function TeamPin({ pin, onPress }: { pin: MapPin; onPress(): void }) {
     <Marker
       coordinate={{ latitude: pin.lat, longitude: pin.lng }}
       accessibilityLabel={pin.label}
+      zIndex={pin.onTop ? 1 : 0}
       tracksViewChanges={drawnLook !== look}
       onPress={onPress}
     >

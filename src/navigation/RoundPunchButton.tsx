@@ -14,18 +14,18 @@ export function RoundPunchButton() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const rightToLeft = useRightToLeft();
-  const status = useToday().data?.status;
-  const { start, forgottenSheet } = useStartPunch(status);
+  const today = useToday().data;
+  const { start, forgottenSheet } = useStartPunch(today);
 
   // A fresh install offers no punch until it has learnt its state.
-  if (!status) {
+  if (!today) {
     return (
       <View style={[styles.disc, { backgroundColor: colors.card }]}>
         <Mark size={28} />
       </View>
     );
   }
-  const kind = status.state === 'off' ? 'in' : 'out';
+  const kind = today.status.state === 'off' ? 'in' : 'out';
   return (
     <>
       <Touchable
@@ -36,6 +36,7 @@ export function RoundPunchButton() {
           {
             backgroundColor:
               kind === 'in' ? colors.primary : colors.neutralFill,
+            boxShadow: `0 0 0 4px ${colors.background}`,
           },
         ]}
       >

@@ -23,6 +23,11 @@ export function failedWith(error: unknown, ...codes: FailureCode[]): boolean {
   return error instanceof FailureError && codes.includes(error.code);
 }
 
+/** No answer came, so the fault is the connection's. */
+export function isUnreached(failure: Failure | null): boolean {
+  return failure?.code === 'offline' || failure?.code === 'timeout';
+}
+
 export function isErrorCode(code: string): code is ErrorCode {
   return Object.hasOwn(ERROR_STATUS, code);
 }

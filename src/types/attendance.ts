@@ -7,10 +7,12 @@ export interface TodayView {
   /** Today's date in the employee's zone. */
   date: string;
   status: ShiftStatus;
-  /** Today, after the earlier day of a segment that is still running. */
+  /** Today, after the earlier day of a segment that ran into it. */
   days: Day[];
   /** Today's plan, with a night shift from yesterday until it ends. */
   calendar: Calendar;
+  /** The running segment has long outlasted its shift, or with no time given, 16 hours. */
+  overdue: { shiftEndTime: string | null } | null;
 }
 
 export interface MonthView {

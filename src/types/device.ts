@@ -211,6 +211,8 @@ export interface MapPin {
   label: string;
   /** The fill behind the label, whose text is black. */
   color: string;
+  /** Drawn over the others, so that a crowd cannot hide it. */
+  onTop: boolean;
 }
 
 /** A map that fills its parent and frames every site and pin. */

@@ -42,29 +42,28 @@ journey.for(LANGUAGES)(
 );
 
 journey(
-  'with the camera blocked, clocking waits while leave and payslips open',
+  'with the camera blocked, clocking waits while leave and payslips open, and the first pages show once',
   async ({ company }) => {
     const hire = await company.hire({ enrolled: false });
     const phone = await company.open(hire, {
       permissions: { camera: 'blocked' },
       camera: 'no_face',
     });
-    async function reachEnrollment() {
-      await phone.tap('Continue');
-      await phone.see('Permissions');
-      await phone.tap('Continue');
-      await phone.see('Camera permission needed');
-    }
-
-    await reachEnrollment();
+    await phone.tap('Continue');
+    await phone.see('Permissions');
+    await phone.tap('Continue');
+    await phone.see('Camera permission needed');
     await phone.tap('Not now');
+    await phone.see('Enroll your face to clock in');
+
+    await phone.restart();
     await phone.see('Enroll your face to clock in');
     await phone.tap('Payslips');
     await phone.tap('Back');
     await phone.tap('Leave');
     await phone.tap('In');
 
-    await reachEnrollment();
+    await phone.see('Camera permission needed');
     await phone.tap('Open settings');
     await phone.permit({ camera: 'granted' });
     await phone.closeCover();

@@ -4,7 +4,7 @@ import { decideRequest, listRequests } from '@lerem/core/api/requests';
 import { HOUR } from '@lerem/core/time/units';
 import { near } from '../../dev/company/places';
 import { deciding } from '../support/self-service';
-import { punch, scheduleToday } from './punch-steps';
+import { punch, scheduleToday, takePunchPhoto } from './punch-steps';
 import { journey } from './support/journey';
 
 journey.for(LANGUAGES)(
@@ -40,6 +40,26 @@ journey.for(LANGUAGES)(
     const { requests } = await shilan.call(listRequests);
     await dara.call(decideRequest, deciding(requests[0], 'approved'));
     await phone.see(format.duration(510));
+  },
+);
+
+journey(
+  'someone who pocketed the confirmation and returns for a second shift is asked when they left the first',
+  async ({ company }) => {
+    const shilan = await company.hire();
+    await scheduleToday(company, shilan, '08:00', '12:00');
+    await scheduleToday(company, shilan, '16:00', '20:00');
+    const phone = await company.open(shilan);
+    await takePunchPhoto(phone, 'in');
+    await phone.see('Clocked in');
+    await phone.set({ foreground: false });
+    await company.setTime('15:58');
+    await phone.set({ foreground: true });
+
+    await phone.see('Your shift ended at 12:00.');
+    await phone.tap('Out');
+    await phone.tap('Send for approval');
+    await phone.see('Out at 12:00', 'Awaiting approval');
   },
 );
 

@@ -32,7 +32,7 @@ const BEFORE_THE_PHOTO = [
 ];
 
 journey(
-  '500 m from the site nothing is stored, and the manager can be asked',
+  '500 m from the site nothing is stored, and the manager can be asked with no connection',
   async ({ company }) => {
     const phone = await company.open(await company.hire(), {
       position: near(company.site, 500),
@@ -40,13 +40,19 @@ journey(
     await phone.tap('Clock in');
     await phone.see('Outside site', 'You are 400 m outside Head office.');
     await phone.expectAccessible();
-    await phone.tap('Ask my manager to add this punch');
-    await phone.seeNo('Outside site');
-    await phone.see('Clock in', '08:00');
-
     await phone.restart();
     await phone.see('Off shift', '0 to sync');
     expect(await storedPunches(company)).toEqual([]);
+
+    await phone.set({ network: 'airplane' });
+    await phone.tap('Clock in');
+    await phone.tap('Ask my manager to add this punch');
+    await phone.tap('Send for approval');
+    await phone.see('In at 08:00', 'Awaiting approval');
+    await phone.set({ network: 'online' });
+    await expect
+      .poll(() => storedPunches(company))
+      .toMatchObject([{ kind: 'in', created_offline: true }]);
   },
 );
 

@@ -105,10 +105,18 @@ journey.for(LANGUAGES)(
 );
 
 journey(
-  'draws only the rows in view of 200 reports, and finds one by name',
+  'draws only the rows in view of 200 reports, and finds one by name on the map too',
   async ({ company }) => {
-    const { dara } = await hirePair(company);
-    for (let number = 1; number < 200; number++) {
+    const { dara, shilan } = await hirePair(company);
+    const avan = await company.hire({
+      name: 'Avan Rashid',
+      managerId: dara.id,
+    });
+    for (const report of [shilan, avan]) {
+      await company.punch(report, 'in');
+      await sendPoints(company, report, '08:00');
+    }
+    for (let number = 1; number < 199; number++) {
       await company.hr.addEmployee({
         name: `Packer ${number}`,
         email: `packer${number}@example.com`,
@@ -118,12 +126,13 @@ journey(
     }
     const phone = await company.open(dara);
     await phone.tap('Team');
-    await phone.see('Packer 1');
+    await phone.see('Packer 1', 'Avan · now');
     expect(await phone.page.getByTestId('team-member').count()).toBeLessThan(
       40,
     );
     await phone.type('Find by name', 'aziz ');
-    await phone.tap('Shilan Aziz');
-    await phone.see('No clock-in today');
+    await phone.seeNo('Avan');
+    await phone.tap('Shilan · now');
+    await phone.see(/^08:00–open$/);
   },
 );

@@ -13,6 +13,7 @@ import { Headline } from '../../components/text/Headline';
 import { Text } from '../../components/text/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
+import { TIGHT_TEXT_SCALE } from '../../themes/metrics';
 import type { PunchPlace } from '../../types/punch';
 
 export function PunchConfirmation({
@@ -35,7 +36,7 @@ export function PunchConfirmation({
       <Emblem icon={Check} tone={pending ? 'waiting' : 'good'} />
       <View>
         <Headline title={title} />
-        <Text variant="hero" centered>
+        <Text variant="hero" centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {time}
         </Text>
         <Text tone="muted" centered>

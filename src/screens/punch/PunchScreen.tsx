@@ -13,7 +13,10 @@ import { RefusalSheet } from './RefusalSheet';
 export function PunchScreen({ navigation, route }: ScreenProps<'Punch'>) {
   const { kind } = route.params;
   const { t } = useTranslation();
-  const { state, camera, canCapture, capture, retry } = usePunch(kind);
+  const { state, camera, canCapture, capture, retry } = usePunch(
+    kind,
+    navigation.goBack,
+  );
   const checking = state.step === 'checking';
   const title = t(`punchKind.${kind}`);
 

@@ -82,7 +82,7 @@ export function RefusalSheet({ kind, refusal, onRetry }: Props) {
         )
       }
     >
-      {refusal.reason === 'wrong_state' ? (
+      {refusal.reason === 'wrong_state' || refusal.reason === 'not_enrolled' ? (
         <Button label={t('common.done')} onPress={navigation.goBack} />
       ) : (
         <>

@@ -21,6 +21,7 @@ export function Board() {
   const [chosenId, setChosenId] = useState<string | null>(null);
   const team = remote.data;
   const members = team?.members ?? [];
+  const found = members.filter(member => matchesSearch(member.name, search));
   const chosen = members.find(member => member.employeeId === chosenId);
   return (
     <>
@@ -40,13 +41,18 @@ export function Board() {
                   returnKeyType="search"
                 />
               )}
-              {search === '' && (
-                <MapCard {...team} now={now} onPinPress={setChosenId} />
+              {found.length > 0 && (
+                <MapCard
+                  {...team}
+                  members={found}
+                  now={now}
+                  onPinPress={setChosenId}
+                />
               )}
             </>
           )
         }
-        items={members.filter(member => matchesSearch(member.name, search))}
+        items={found}
         keyOf={member => member.employeeId}
         renderItem={member => (
           <MemberCard member={member} now={now} onPress={setChosenId} />

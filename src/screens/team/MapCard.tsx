@@ -14,6 +14,7 @@ import { fillOf } from '../../themes/themes';
 import type { MapPin, TeamMapProps } from '../../types/device';
 
 interface Props extends Pick<TeamMapProps, 'sites' | 'onPinPress'> {
+  /** Only these get a pin. */
   members: BoardMember[];
   located: LocatedMember[];
   now: number;
@@ -26,6 +27,7 @@ export function MapCard({ members, located, sites, now, onPinPress }: Props) {
   const format = useFormat();
   const rightToLeft = useRightToLeft();
   const firstNames = located.map(({ name }) => firstNameOf(name));
+  const listed = new Set(members.map(member => member.employeeId));
   const outOfPlace = new Set(
     members
       .filter(
@@ -53,11 +55,12 @@ export function MapCard({ members, located, sites, now, onPinPress }: Props) {
 
   const pins = located.flatMap(
     ({ employeeId, name, state, point }): MapPin[] => {
-      if (!point) {
+      if (!point || !listed.has(employeeId)) {
         return [];
       }
       const onBreak = state === 'on_break';
-      const workTone = outOfPlace.has(employeeId) ? 'waiting' : 'good';
+      const onTop = outOfPlace.has(employeeId);
+      const workTone = onTop ? 'waiting' : 'good';
       return [
         {
           id: employeeId,
@@ -72,6 +75,7 @@ export function MapCard({ members, located, sites, now, onPinPress }: Props) {
             rightToLeft,
           ),
           color: fillOf(onBreak ? 'muted' : workTone),
+          onTop,
         },
       ];
     },

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { ShiftStatus } from '@lerem/core/attendance/status';
 import { Avatar } from '../../components/badges/Avatar';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Text } from '../../components/text/Text';
@@ -12,10 +11,11 @@ import { useDevice } from '../../hooks/useRuntime';
 import { useTodayDate } from '../../hooks/useTodayDate';
 import { firstNameOf } from '../../i18n/names';
 import { TIGHT_TEXT_SCALE, USUAL_WIDTH } from '../../themes/metrics';
+import type { TodayView } from '../../types/attendance';
 import { toneOf } from './status-look';
 
 /** The avatar, which opens Settings, with the date and the latest punch. */
-export function Greeting({ status }: { status: ShiftStatus | undefined }) {
+export function Greeting({ today }: { today: TodayView | undefined }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -28,6 +28,7 @@ export function Greeting({ status }: { status: ShiftStatus | undefined }) {
   const isCramped = width < needed * Math.min(fontScale, TIGHT_TEXT_SCALE);
 
   function latest(): string {
+    const status = today?.status;
     if (status?.state === 'on_shift') {
       return t('today.inAt', {
         time: format.recentTime(status.in.deviceTime, clock.now()),
@@ -50,7 +51,7 @@ export function Greeting({ status }: { status: ShiftStatus | undefined }) {
         onPress={() => navigation.navigate('Settings')}
         style={styles.avatar}
       >
-        <Avatar name={name} presence={status && toneOf(status)} />
+        <Avatar name={name} presence={today && toneOf(today)} />
       </Touchable>
       <View style={styles.words}>
         <Text

@@ -7,7 +7,7 @@ import { useDayProgress } from '../../hooks/useDayProgress';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
 import type { TodayView } from '../../types/attendance';
-import { isForgotten, toneOf } from './status-look';
+import { toneOf } from './status-look';
 
 const SIZE = 180;
 const STROKE = 11;
@@ -41,7 +41,7 @@ export function ProgressRing({ today }: { today: TodayView }) {
   const size = SIZE * Math.min(scale * Math.max(fontScale, 1), MAX_SCALE);
   const { worked, due } = useDayProgress(today);
   const { state } = today.status;
-  const tone = toneOf(today.status);
+  const tone = toneOf(today);
   const share = worked / Math.max(worked, due, 1);
   return (
     <View
@@ -86,11 +86,7 @@ export function ProgressRing({ today }: { today: TodayView }) {
       <Text variant="small" tone="muted" maxFontSizeMultiplier={MAX_SCALE}>
         {due > 0
           ? t('today.of', { duration: format.shortDuration(due) })
-          : t(
-              isForgotten(today.status)
-                ? 'today.segment.unfinished'
-                : 'today.worked',
-            )}
+          : t(today.overdue ? 'today.segment.unfinished' : 'today.worked')}
       </Text>
     </View>
   );

@@ -4,21 +4,22 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { PunchKind } from '@lerem/core/attendance/model';
-import type { ShiftStatus } from '@lerem/core/attendance/status';
 import { Button } from '../../components/buttons/Button';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { Notice } from '../../components/feedback/Notice';
 import { useProfile } from '../../hooks/useProfile';
 import { useStartPunch } from '../../hooks/useStartPunch';
 import { USUAL_WIDTH } from '../../themes/metrics';
+import type { TodayView } from '../../types/attendance';
 import { ForgottenClockOutSheet } from '../punch/ForgottenClockOutSheet';
 import { RejectedInNotice } from './RejectedInNotice';
 
 /** The punches that the present state allows. */
-export function PunchActions({ status }: { status: ShiftStatus }) {
+export function PunchActions({ today }: { today: TodayView }) {
+  const { status, overdue } = today;
   const { t } = useTranslation();
   const { faceEnrolled } = useProfile();
-  const { start, forgottenSheet } = useStartPunch(status);
+  const { start, forgottenSheet } = useStartPunch(today);
   const isNarrow = useWindowDimensions().width < USUAL_WIDTH;
   const punch = (kind: PunchKind) => ({
     label: t(`punchKind.${kind}`),
@@ -41,12 +42,16 @@ export function PunchActions({ status }: { status: ShiftStatus }) {
   const onBreak = status.state === 'on_break';
   return (
     <>
-      {status.forgotten && (
+      {overdue && (
         <Notice
           icon={ClockAlert}
           tone="waiting"
           title={t('forgotten.noticeTitle')}
-          body={t('forgotten.noticeBody')}
+          body={
+            overdue.shiftEndTime
+              ? t('forgotten.noticeAfterShift', { time: overdue.shiftEndTime })
+              : t('forgotten.noticeBody')
+          }
         />
       )}
       <ButtonRow>

@@ -105,7 +105,7 @@ export function SyncSheet({ onClose }: { onClose(): void }) {
           {delay()}
         </Text>
       ) : null}
-      {summary === 'waiting' ? (
+      {summary === 'waiting' && online ? (
         <Button
           icon={RefreshCw}
           label={t('sync.now')}

@@ -14,7 +14,6 @@ import { PunchActions } from './PunchActions';
 import { SegmentsCard } from './SegmentsCard';
 import { SharingLine } from './SharingLine';
 import { SharingRemedy } from './SharingRemedy';
-import { isForgotten } from './status-look';
 import { SyncBadge } from './SyncBadge';
 import { Tiles } from './Tiles';
 
@@ -23,7 +22,7 @@ export function TodayScreen() {
   const today = remote.data;
   return (
     <Screen
-      title={<Greeting status={today?.status} />}
+      title={<Greeting today={today} />}
       actions={
         <>
           <SyncBadge />
@@ -36,8 +35,8 @@ export function TodayScreen() {
           <>
             <ProgressRing today={today} />
             <SharingLine />
-            <PunchActions status={today.status} />
-            {!isForgotten(today.status) && <SharingRemedy />}
+            <PunchActions today={today} />
+            {!today.overdue && <SharingRemedy />}
             <PlanCard calendar={today.calendar} />
             {today.days.map(day => (
               <SegmentsCard

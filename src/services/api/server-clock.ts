@@ -7,6 +7,7 @@ import type {
   MonotonicReading,
 } from '../../types/device';
 import { slot } from '../storage/slot';
+import { watched } from '../watched';
 
 /** The server's time as one answer gave it. */
 interface Sighting {
@@ -20,22 +21,26 @@ export type ServerClock = ReturnType<typeof createServerClock>;
 
 export function createServerClock(clock: Clock, storage: KeyValueStore) {
   const saved = slot<Sighting>(storage, 'server-time');
-  let latest = saved.read();
+  const sighting = watched(saved.read());
 
   return {
-    latest: () => latest,
+    latest: sighting.get,
+    /** Calls the listener at each answer from the server. */
+    subscribe: sighting.subscribe,
 
     /** The server read its clock at some moment since the phone's said `sentAt`. */
     note(serverTime: number, sentAt: number): void {
       const atMost = clock.now() - serverTime;
       const atLeast = sentAt - serverTime;
       const aheadMs = atMost < 0 ? atMost : Math.max(0, atLeast);
-      latest = { serverTime, monotonic: clock.monotonic(), aheadMs };
+      const latest = { serverTime, monotonic: clock.monotonic(), aheadMs };
       saved.write(latest);
+      sighting.set(latest);
     },
 
     /** What lets the server check the phone's clock at this moment. */
     evidence(): Evidence {
+      const latest = sighting.get();
       if (!latest) {
         return {};
       }
@@ -50,7 +55,7 @@ export function createServerClock(clock: Clock, storage: KeyValueStore) {
     /** A fix may be stamped by the satellites, which a fast clock makes look old. */
     ageOfFix(time: number): number {
       const ahead = Math.min(
-        Math.max(0, latest?.aheadMs ?? 0),
+        Math.max(0, sighting.get()?.aheadMs ?? 0),
         CLOCK_TOLERANCE_MS,
       );
       return Math.max(0, clock.now() - ahead - time);

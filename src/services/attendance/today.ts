@@ -1,27 +1,56 @@
-import type { Calendar } from '@lerem/core/api/calendar';
+import type { Calendar, Shift } from '@lerem/core/api/calendar';
 import { emptyDay } from '@lerem/core/attendance/days';
+import type { Day } from '@lerem/core/attendance/model';
+import type { ShiftStatus } from '@lerem/core/attendance/status';
+import { outlastedShift } from '@lerem/core/reminders/forgotten';
 import { calendarWithin } from '@lerem/core/sync/merge';
 import { addDays } from '@lerem/core/time/dates';
 import { toMs } from '@lerem/core/time/units';
+import { dateInZone } from '@lerem/core/time/zones';
 import type { TodayView } from '../../types/attendance';
 
 /** Cuts what the phone knows of the days around today down to what Today shows. */
 export function todayView(
-  known: TodayView,
+  known: Omit<TodayView, 'overdue'>,
   timezone: string,
   now: number,
 ): TodayView {
   const { date, status, days, calendar } = known;
-  const runningSince = status.state === 'off' ? date : status.in.date;
   return {
     date,
     status,
     days: [
-      ...days.filter(day => day.date === runningSince && day.date !== date),
+      ...days.filter(day => day.date !== date && reaches(day, date)),
       days.find(day => day.date === date) ?? emptyDay(date, timezone),
     ],
     calendar: planFor(calendar, date, now),
+    overdue: overdueClockOut(status, calendar.shifts, now),
   };
+}
+
+/** Whether a day has a segment that is running, or that began or ended on the date. */
+export function reaches(day: Day, date: string): boolean {
+  return day.segments.some(
+    ({ status, end }) =>
+      day.date === date ||
+      status === 'open' ||
+      (end && dateInZone(end, day.timezone) === date),
+  );
+}
+
+function overdueClockOut(
+  status: ShiftStatus,
+  shifts: readonly Shift[],
+  now: number,
+): TodayView['overdue'] {
+  if (status.state === 'off') {
+    return null;
+  }
+  if (status.forgotten) {
+    return { shiftEndTime: null };
+  }
+  const outlasted = outlastedShift(status.since, shifts, now);
+  return outlasted ? { shiftEndTime: outlasted.endTime } : null;
 }
 
 function planFor(calendar: Calendar, date: string, now: number): Calendar {

@@ -78,14 +78,14 @@ describeOn('memory', 'a forgotten clock-out', world => {
 });
 
 describeOn('memory', 'a punch that the manager is asked to add', world => {
-  it('begins the shift offline with no sharing, and earns its minutes once approved', async () => {
+  it('begins the shift and its sharing offline, and earns its minutes once approved', async () => {
     const { person, phone } = await employeeWithPhone(world);
     const manager = await world.hire({ isManager: true });
     await world.hr.updateEmployee(person.id, { managerId: manager.id });
     await phone.setConnected(false);
     proposePunch(phone.account(), { kind: 'in', at: toMs(START), note: '' });
     await phone.relaunch(4 * HOUR);
-    expect([phone.state(), phone.sharing()]).toEqual(['on_shift', 'offered']);
+    expect([phone.state(), phone.sharing()]).toEqual(['on_shift', 'on']);
     await phone.punch('out');
 
     await phone.setConnected(true);

@@ -4,7 +4,7 @@ import type { PunchKind } from '@lerem/core/attendance/model';
 import { queuedPunch } from '@lerem/core/attendance/sent';
 import { nextState } from '@lerem/core/attendance/state-machine';
 import {
-  clockOutFault,
+  proposedTimeFault,
   clockOutRange,
   type ClockOutRange,
 } from '@lerem/core/reminders/forgotten';
@@ -45,7 +45,7 @@ export function proposePunch(
   if (!status || !nextState(status.state, kind)) {
     throw new FailureError('wrong_state');
   }
-  if (clockOutFault(at, proposalRange(account), now)) {
+  if (proposedTimeFault(at, proposalRange(account), now)) {
     throw new FailureError(at > now ? 'correction_in_future' : 'invalid_input');
   }
   const deviceTime = afterLastPunch(account, at);
@@ -66,5 +66,6 @@ export function proposePunch(
   });
   // Where they went after stopping work never leaves the phone.
   points.remove(points.since(deviceTime));
+  account.tracker.allow();
   void account.sync.flushNow();
 }

@@ -82,7 +82,10 @@ export function createSocketPushGateway(link: PushLink): PushGateway {
 
   return {
     // The access token says who is listening, so the socket needs no other.
-    register: async () => connect(),
+    async register() {
+      failures = 0;
+      connect();
+    },
     unregister: async () => disconnect(),
     onMessage(callback) {
       callbacks.add(callback);

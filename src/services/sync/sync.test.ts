@@ -155,6 +155,16 @@ describeOn('memory', 'the outbox', world => {
     expect(await storedPunches(person)).toHaveLength(3);
   });
 
+  it('ends the backoff when any other call gets through', async () => {
+    const { phone, network } = await workedOffline();
+    network.route = isDead;
+    await phone.setConnected(true);
+    await phone.wait(15 * MINUTE);
+    network.route = works;
+    await phone.wait(MINUTE);
+    expect(phone.sync().pendingCount).toBe(0);
+  });
+
   it('tries a new connection as soon as a call on the old one gives up', async () => {
     const { phone, handset, network } = await workedOffline();
     network.route = only(PHOTO, hangs);

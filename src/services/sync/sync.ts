@@ -1,6 +1,6 @@
 import { backoffMs, FLUSH_EVERY_MS, spreadMs } from '@lerem/core/sync/backoff';
 import type { SyncProgress } from '../../types/sync';
-import { failedWith, toFailure } from '../failure';
+import { failedWith, isUnreached, toFailure } from '../failure';
 import type { SignedIn } from '../session/signed-in';
 import { createTimer, every } from '../timing';
 import { stopAll, watched, whenOn } from '../watched';
@@ -16,6 +16,7 @@ export function startSync(employee: SignedIn, outbox: Outbox) {
   const { clock } = employee.device;
   const progress = watched(IDLE);
   const retry = createTimer(clock);
+  const pocket = createTimer(clock);
   let failures = 0;
   let running: Promise<void> | null = null;
   let askedAgain = false;
@@ -86,10 +87,17 @@ export function startSync(employee: SignedIn, outbox: Outbox) {
     }
   }
 
-  const pocket = createTimer(clock);
+  /** A connection that hung can recover with no word from the system. */
+  function onServerHeard() {
+    if (!running && isUnreached(progress.get().failure)) {
+      void flush();
+    }
+  }
+
   const stopTriggers = stopAll([
     whenOn(online, onReconnect),
     whenOn(foreground, flushNow),
+    employee.serverClock.subscribe(onServerHeard),
     every(clock, FLUSH_EVERY_MS, flushIfDue),
     retry.cancel,
     pocket.cancel,

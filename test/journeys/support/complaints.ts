@@ -3,6 +3,7 @@ import type { Page } from 'playwright-core';
 const NOT_OURS = [
   // Chromium logs every refusal by the API.
   /^Failed to load resource: the server responded with a status of 4\d\d/,
+  // A development build logs this on import, before its logger can be configured.
   /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
