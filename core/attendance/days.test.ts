@@ -293,6 +293,20 @@ describe('a proposed punch', () => {
     ).toEqual([['counted', minutes]]);
   });
 
+  it.each(['pending', 'approved', 'declined'])(
+    'never pays a break whose ends were proposed as it was taken, when %s',
+    status => {
+      expect(
+        segments([
+          punch('in', '08:00'),
+          punch('break_start', '11:00', proposed('11:00', status)),
+          punch('break_end', '14:00', proposed('14:00', status)),
+          punch('out', '17:00'),
+        ]),
+      ).toEqual([['counted', 360]]);
+    },
+  );
+
   it('replaces a withdrawn punch once approved, and marks the day', () => {
     const [day] = deriveDays([
       punch('in', '08:00:20', { ...REJECTED, withdrawn: true }),

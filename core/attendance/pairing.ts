@@ -65,17 +65,21 @@ export function stateOf(pair: Pair | null): ShiftState {
   return pair.breaks.at(-1)?.kind === 'break_start' ? 'on_break' : 'on_shift';
 }
 
-/** The unpaid spans of a pair. A break that was wholly declined is gone. */
+/**
+ * The unpaid spans of a pair. A break that one declined request proposed is
+ * gone. One whose ends were proposed one by one was really taken.
+ */
 export function unpaidBreaks(
   pair: Pair,
 ): { start: Punch; end: Punch | null }[] {
-  const isDeclined = (punch: Punch) =>
-    isUnapproved(punch) && standingOf(punch) === 'void';
+  const isDeclined = (from: Punch, to: Punch) =>
+    from.proposal?.requestId === to.proposal?.requestId &&
+    [from, to].every(end => isUnapproved(end) && standingOf(end) === 'void');
   const spans: { start: Punch; end: Punch | null }[] = [];
   let start: Punch | null = null;
   for (const punch of pair.breaks) {
     const next = unpaidAfter(start, punch);
-    if (start && !next && !(isDeclined(start) && isDeclined(punch))) {
+    if (start && !next && !isDeclined(start, punch)) {
       spans.push({ start, end: punch });
     }
     start = next;
