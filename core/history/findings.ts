@@ -41,11 +41,11 @@ export function awaitsApproval(day: Day): boolean {
 }
 
 /**
- * Whether a day has a punch whose flag awaits HR, that HR set aside, or that
- * is part of one of `rulings`, the requests that HR decided.
+ * Whether a day has held minutes, or a punch whose flag awaits HR, that HR set
+ * aside, or that is part of one of `rulings`, the requests that HR decided.
  */
 export function isWithHr(
-  { punches }: Day,
+  { punches, segments }: Day,
   rulings: readonly GeneralRequest[],
 ): boolean {
   const isRuledOn = (punch: Punch) =>
@@ -54,9 +54,12 @@ export function isWithHr(
         id === punch.proposal?.requestId ||
         correction?.setAside.includes(punch.id),
     );
-  return punches.some(
-    punch =>
-      hasOpenFlag(punch) || punch.review === 'set_aside' || isRuledOn(punch),
+  return (
+    segments.some(segment => segment.held) ||
+    punches.some(
+      punch =>
+        hasOpenFlag(punch) || punch.review === 'set_aside' || isRuledOn(punch),
+    )
   );
 }
 

@@ -2,6 +2,7 @@ import type { PunchResult } from '@lerem/core/api/attendance';
 import type { Day } from '@lerem/core/attendance/model';
 import { pairPunches } from '@lerem/core/attendance/pairing';
 import { isProposed } from '@lerem/core/attendance/sent';
+import { refusalOf } from '@lerem/core/history/findings';
 import { toIso } from '@lerem/core/time/units';
 import type { Database, Stores } from '../database/database';
 import type { Employee } from '../employees/store';
@@ -80,8 +81,10 @@ async function tellOfRejections(
   now: number,
 ): Promise<void> {
   for (const { date, punches } of days) {
-    for (const { id, kind, deviceTime, placeFault, faceStatus } of punches) {
-      if (ids.includes(id) && (placeFault || faceStatus === 'rejected')) {
+    for (const punch of punches) {
+      const { id, kind, deviceTime } = punch;
+      const reason = refusalOf(punch);
+      if (reason && ids.includes(id)) {
         await stores.notifications.add({
           employeeId: employee.id,
           refId: id,
@@ -90,7 +93,7 @@ async function tellOfRejections(
             punchKind: kind,
             deviceTime,
             date,
-            reason: placeFault ?? 'face_mismatch',
+            reason,
           },
           createdAt: toIso(now),
         });

@@ -296,6 +296,22 @@ describeContract('corrections', world => {
       },
     );
 
+    it('keeps a manager from splitting an overlong segment to release it', async () => {
+      const { punch, correct, manager } = await hireWorker(world);
+      await punch('in', '02:00');
+      await punch('out', '22:00');
+      const request = await correct({
+        add: [
+          { kind: 'out', time: at('12:00') },
+          { kind: 'in', time: at('12:00') },
+        ],
+      });
+
+      expect(
+        await manager.refusal(decideRequest, deciding(request, 'approved')),
+      ).toBe('correction_with_hr');
+    });
+
     it('lets only HR pay a punch that HR set aside', async () => {
       const { me, id, correct, approve, days } = await workedMorning();
       const request = await correct(again(id));
