@@ -12,7 +12,6 @@ const fills = {
   primary: '#62C268',
   notification: '#FFB020',
   onFill: '#000000',
-  backdrop: 'rgba(0, 0, 0, 0.6)',
 };
 
 const darkColors = {
@@ -20,6 +19,7 @@ const darkColors = {
   background: '#000000',
   card: '#1C1C1C',
   sheet: '#1C1C1C',
+  backdrop: 'rgba(0, 0, 0, 0.6)',
   input: '#222222',
   /** Stands out on the background and on a card alike. */
   raised: '#2E2E2E',
@@ -40,6 +40,7 @@ const lightColors: Colors = {
   background: '#FFFFFF',
   card: '#F6F6F6',
   sheet: '#FFFFFF',
+  backdrop: 'rgba(0, 0, 0, 0.4)',
   input: '#F1F1F1',
   raised: '#E4E4E4',
   tabBar: '#F5F5F5',

@@ -40,6 +40,7 @@ export function TeamMap({ sites, pins, dark, onPinPress }: TeamMapProps) {
             left: label.x,
             top: label.y,
             height: LABEL_HEIGHT_PX,
+            zIndex: Number(pin.onTop),
             background: pin.color,
           }}
           onClick={() => onPinPress(pin.id)}

@@ -65,7 +65,7 @@ export function plot(sites: Site[], pins: MapPin[], size: Size) {
   ];
   return {
     sites: fences,
-    pins: pins.map(pin => {
+    pins: [...pins].sort(onTopFirst).map(pin => {
       const point = toPixels(pin);
       const label = placeLabel(point, pin.label, taken, size);
       taken.push(label);
@@ -74,7 +74,10 @@ export function plot(sites: Site[], pins: MapPin[], size: Size) {
   };
 }
 
-const widthOf = (text: string) => text.length * 6.2 + 18;
+const onTopFirst = (a: MapPin, b: MapPin) => Number(b.onTop) - Number(a.onTop);
+
+const widthOf = (text: string) =>
+  text.replace(/\p{Cf}/gu, '').length * 6.2 + 18;
 
 function metresFrom(origin: Coordinates, { lat, lng }: Coordinates): Point {
   return {
@@ -92,7 +95,7 @@ function placeLabel(pin: Point, text: string, taken: Box[], size: Size): Box {
   const row = LABEL_HEIGHT_PX + 2;
   const inside = (x: number) =>
     Math.min(Math.max(x, width / 2 + 4), size.width - width / 2 - 4);
-  const aside = width / 2 - DOT_PX;
+  const aside = width / 2 - 2 * DOT_PX;
   const boxes = [1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5]
     .flatMap(rows => [pin.y - rows * row, pin.y + rows * row])
     .flatMap(y =>

@@ -60,6 +60,7 @@ function wordsOf(node: Text): Ink[] {
 
 function overflowOf({ text, element, boxes }: Ink): LayoutFault[] {
   let scrollsDown = false;
+  let floats = false;
   for (let box: Element | null = element; box; box = box.parentElement) {
     const style = getComputedStyle(box);
     if (style.overflowX === 'auto') {
@@ -70,7 +71,10 @@ function overflowOf({ text, element, boxes }: Ink): LayoutFault[] {
     const sticksOut = (ink: DOMRect) =>
       Math.max(left - ink.left, ink.right - right) > SLACK_PX ||
       (!scrollsDown && Math.max(top - ink.top, ink.bottom - bottom) > SLACK_PX);
-    if (style.display !== 'contents' && boxes.some(sticksOut)) {
+    const holdsIt =
+      style.display !== 'contents' && (!floats || style.overflowX === 'hidden');
+    floats ||= style.position === 'absolute';
+    if (holdsIt && boxes.some(sticksOut)) {
       const hasEllipsis =
         style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none';
       return [fault(hasEllipsis ? 'shortened' : 'overflows', text)];
@@ -79,9 +83,9 @@ function overflowOf({ text, element, boxes }: Ink): LayoutFault[] {
   return [];
 }
 
-/** Broken over two lines. */
-function isSplit({ boxes }: Ink): boolean {
-  return boxes.some(box => box.top > boxes[0]!.bottom);
+/** Broken over two lines, as only an e-mail address may be. */
+function isSplit({ text, boxes }: Ink): boolean {
+  return !text.includes('@') && boxes.some(box => box.top > boxes[0]!.bottom);
 }
 
 function overlapsAmong(all: Ink[]): LayoutFault[] {

@@ -24,6 +24,10 @@ const openPunch = (kind: PunchKind) =>
 export const REFUSAL_VIEWS: View[] = [
   refusal('outside', { position: near(SITES.office, 500) }),
   refusal('location-off', { position: 'switched_off' }),
+  refusal('ask-manager', { position: 'switched_off' }, [
+    tap('punchKind.in'),
+    tap('refusal.askManager'),
+  ]),
   refusal('no-location', { permissions: { location: 'blocked' } }),
   refusal('approximate', { permissions: { location: 'approximate' } }),
   refusal('no-camera', { permissions: { camera: 'blocked' } }),

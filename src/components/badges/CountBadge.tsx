@@ -27,7 +27,7 @@ export function CountBadge({ count }: { count: number }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 19, paddingHorizontal: 5, borderRadius: 12 },
+  badge: { minWidth: 19, paddingHorizontal: 6, borderRadius: 12 },
   // Digits need none of the leading that Arabic script does.
   digits: { lineHeight: 18 },
 });

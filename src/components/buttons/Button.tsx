@@ -11,6 +11,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { CONTROL_HEIGHT } from '../../themes/metrics';
 import { Icon, type Glyph } from '../icons/Icon';
 import { Text } from '../text/Text';
+import { useLargeText } from '../text/useLargeText';
 
 const VARIANTS = {
   primary: { fill: 'primary', edge: 'primary', tone: 'onFill' },
@@ -41,6 +42,7 @@ function ThemedButton({
 }: Props) {
   const { colors } = useTheme();
   const reducedMotion = useReducedMotion();
+  const largeText = useLargeText();
   const [pressed, setPressed] = useState(false);
   const { fill, edge, tone } = VARIANTS[variant];
   return (
@@ -68,7 +70,7 @@ function ThemedButton({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
-        icon && <Icon icon={icon} tone={tone} size={18} />
+        icon && !largeText && <Icon icon={icon} tone={tone} size={18} />
       )}
       <Text variant="heading" tone={tone} centered style={styles.label}>
         {label}

@@ -8,17 +8,25 @@ interface Props {
   onPress(): void;
   tone?: Tone;
   disabled?: boolean;
+  /** It reads as the last line of the words above it, and takes no more room. */
+  inline?: boolean;
 }
 
 /** A quiet action, in words alone. */
-export function TextButton({ label, onPress, tone = 'good', disabled }: Props) {
+export function TextButton({
+  label,
+  onPress,
+  tone = 'good',
+  disabled,
+  inline,
+}: Props) {
   return (
     <Touchable
       onPress={() => onPress()}
       disabled={disabled}
-      style={styles.button}
+      style={[styles.button, inline && styles.inline]}
     >
-      <Text variant="small" weight="bold" tone={tone} centered>
+      <Text variant="small" weight="bold" tone={tone} centered={!inline}>
         {label}
       </Text>
     </Touchable>
@@ -27,4 +35,10 @@ export function TextButton({ label, onPress, tone = 'good', disabled }: Props) {
 
 const styles = StyleSheet.create({
   button: { maxWidth: '100%', justifyContent: 'center' },
+  inline: {
+    alignSelf: 'flex-start',
+    paddingVertical: 11,
+    marginTop: -6,
+    marginBottom: -11,
+  },
 });

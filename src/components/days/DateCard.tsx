@@ -9,6 +9,7 @@ import type { Tone } from '../../themes/themes';
 import { Card } from '../cards/Card';
 import { StatusCard } from '../cards/StatusCard';
 import { Text } from '../text/Text';
+import { useLargeText } from '../text/useLargeText';
 import { WithTotal } from './WithTotal';
 
 interface Props {
@@ -33,12 +34,18 @@ export function DateCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
+  const stacked = useLargeText();
   const scale = Math.min(useWindowDimensions().fontScale, TIGHT_TEXT_SCALE);
   // Arabic and Sorani have no short names for the weekdays.
   const minWidth = (useRightToLeft() ? 72 : 54) * scale;
   const content = (
     <>
-      <View style={[styles.date, { minWidth, borderColor: colors.border }]}>
+      <View
+        style={[
+          stacked ? styles.dateAbove : styles.date,
+          { minWidth, borderColor: colors.border },
+        ]}
+      >
         <Text
           variant="title"
           tone={isToday ? 'good' : 'text'}
@@ -57,12 +64,18 @@ export function DateCard({
           {isToday ? t('tabs.Today') : format.weekday(date)}
         </Text>
       </View>
-      <WithTotal total={total} weight="bold">
-        {children}
-      </WithTotal>
+      <View style={styles.words}>
+        <WithTotal total={total} weight="bold">
+          {children}
+        </WithTotal>
+      </View>
     </>
   );
-  const card = { onPress, testID: `day-${date}`, style: styles.card };
+  const card = {
+    onPress,
+    testID: `day-${date}`,
+    style: stacked ? styles.stack : styles.card,
+  };
   return tone ? (
     <StatusCard tone={tone} {...card}>
       {content}
@@ -79,5 +92,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderEndWidth: 1,
   },
+  stack: { gap: 6 },
+  dateAbove: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingBottom: 6,
+    borderBottomWidth: 1,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
   number: { lineHeight: 26 },
 });

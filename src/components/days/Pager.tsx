@@ -1,7 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { IconButton } from '../buttons/IconButton';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
@@ -25,9 +27,16 @@ export function Pager({
   onStep,
   onTitlePress,
 }: Props) {
+  const [stepped, setStepped] = useState(false);
+  useAnnouncement(stepped ? title : undefined);
+
+  function step(by: -1 | 1) {
+    setStepped(true);
+    onStep(by);
+  }
+
   const words = (
     <Text
-      aria-live="polite"
       variant="heading"
       centered
       maxFontSizeMultiplier={1.4}
@@ -42,7 +51,7 @@ export function Pager({
         icon={ChevronLeft}
         directional
         label={previousLabel}
-        onPress={() => onStep(-1)}
+        onPress={() => step(-1)}
       />
       {onTitlePress ? (
         <Touchable onPress={() => onTitlePress()} style={styles.title}>
@@ -57,7 +66,7 @@ export function Pager({
         directional
         label={nextLabel}
         disabled={isLast}
-        onPress={() => onStep(1)}
+        onPress={() => step(1)}
       />
     </View>
   );

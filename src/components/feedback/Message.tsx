@@ -5,6 +5,7 @@ import type { Tone } from '../../themes/themes';
 import { Emblem } from '../icons/Emblem';
 import type { Glyph } from '../icons/Icon';
 import { Headline } from '../text/Headline';
+import { useLargeText } from '../text/useLargeText';
 
 interface Props {
   icon: Glyph;
@@ -17,9 +18,10 @@ interface Props {
 
 /** Fills a page that has nothing else to show: empty, failed or offline. */
 export function Message({ icon, tone, title, body, children }: Props) {
+  const largeText = useLargeText();
   return (
     <View style={styles.message}>
-      <Emblem icon={icon} tone={tone} />
+      {!largeText && <Emblem icon={icon} tone={tone} />}
       <Headline title={title} body={body} />
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>

@@ -23,11 +23,7 @@ export function Notice({ icon, tone, title, body, action }: Props) {
         <Text variant="small" tone={title ? 'muted' : 'text'}>
           {body}
         </Text>
-        {action && (
-          <View style={styles.action}>
-            <TextButton {...action} />
-          </View>
-        )}
+        {action && <TextButton inline {...action} />}
       </View>
     </StatusCard>
   );
@@ -36,10 +32,4 @@ export function Notice({ icon, tone, title, body, action }: Props) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 10 },
   words: { flex: 1 },
-  action: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    marginTop: -4,
-    marginBottom: -12,
-  },
 });

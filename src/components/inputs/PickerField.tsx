@@ -4,6 +4,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type Glyph } from '../icons/Icon';
 import { Text } from '../text/Text';
+import { useLargeText } from '../text/useLargeText';
 import { Field, type FieldProps } from './Field';
 import { fieldBox } from './field-box';
 
@@ -23,6 +24,7 @@ export function PickerField({
   ...field
 }: Props) {
   const { colors } = useTheme();
+  const largeText = useLargeText();
   const shown = text || placeholder;
   return (
     <Field {...field}>
@@ -35,7 +37,7 @@ export function PickerField({
         }}
         style={fieldBox(colors, field)}
       >
-        {icon && <Icon icon={icon} tone="muted" size={18} />}
+        {icon && !largeText && <Icon icon={icon} tone="muted" size={18} />}
         <Text tone={text ? 'text' : 'muted'} style={styles.value}>
           {shown}
         </Text>

@@ -6,6 +6,7 @@ import type { Tone } from '../../themes/themes';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type Glyph } from '../icons/Icon';
 import { Text } from '../text/Text';
+import { useLargeText } from '../text/useLargeText';
 
 export interface RowProps {
   title: string;
@@ -33,9 +34,10 @@ export function Row({
   checked,
   disabled,
 }: RowProps) {
+  const crowded = useLargeText() && onPress !== undefined;
   const content = (
     <>
-      {icon && <Icon icon={icon} tone={iconTone} />}
+      {icon && !crowded && <Icon icon={icon} tone={iconTone} />}
       <View style={styles.words}>
         <Text variant="label">{title}</Text>
         {detail ? (

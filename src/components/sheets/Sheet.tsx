@@ -16,6 +16,7 @@ import { GUTTER, TOUCH_TARGET } from '../../themes/metrics';
 import { SheetToast } from '../feedback/Toast';
 import { Appear } from '../layout/Appear';
 import { Headline } from '../text/Headline';
+import { useLargeText } from '../text/useLargeText';
 import { SheetPanel } from './SheetPanel';
 
 export interface SheetProps {
@@ -41,6 +42,7 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const largeText = useLargeText();
   if (!visible) {
     return null;
   }
@@ -83,7 +85,7 @@ export function Sheet({
                 { paddingBottom: insets.bottom + GUTTER + 4 },
               ]}
             >
-              {picture}
+              {!largeText && picture}
               <View style={styles.headline}>
                 <Headline title={title} body={body} />
               </View>

@@ -12,6 +12,7 @@ import { useBusy } from '../../hooks/useBusy';
 import { useSession } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
 import { failureMessage } from '../../i18n/messages';
+import { TIGHT_TEXT_SCALE } from '../../themes/metrics';
 import type { ScreenProps } from '../../types/navigation';
 import { CodeBoxes } from './CodeBoxes';
 import { Entrance } from './Entrance';
@@ -46,7 +47,11 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
       <View>
         <Headline title={t('signIn.codeTitle')} body={t('signIn.codeBody')} />
         <View style={styles.address}>
-          <Text centered style={styles.email}>
+          <Text
+            centered
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+            style={styles.email}
+          >
             {email}
           </Text>
           <TextButton

@@ -5,6 +5,7 @@ import { Mark } from '../../components/icons/Mark';
 import { Page } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
 import { Text } from '../../components/text/Text';
+import { useLargeText } from '../../components/text/useLargeText';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { LanguageLinks } from './LanguageLinks';
 
@@ -13,13 +14,14 @@ export function Entrance({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   // On a small phone the form needs the mark's room to stay above the keyboard.
   const typing = useKeyboardShown();
+  const largeText = useLargeText();
   return (
     <Screen>
       <Page style={styles.page}>
         <View style={styles.brand}>
           {!typing && (
             <>
-              <Mark size={82} />
+              {!largeText && <Mark size={82} />}
               <Text role="heading" variant="display" maxFontSizeMultiplier={1}>
                 {t('common.appName')}
               </Text>

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import type { Day, Punch } from '@lerem/core/attendance/model';
 import { Chip } from '../../components/badges/Chip';
 import { TextButton } from '../../components/buttons/TextButton';
-import { Icon } from '../../components/icons/Icon';
+import { Icon, useIconSize } from '../../components/icons/Icon';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { CARD_PADDING } from '../../themes/metrics';
+import { CARD_PADDING, GAP } from '../../themes/metrics';
 import { remarksOn, syncOf, verificationOf } from './punch-facts';
 import { PUNCH_ICONS } from './punch-icons';
+
+const ICON_SIZE = 18;
 
 interface Props {
   punch: Punch;
@@ -28,17 +30,23 @@ export function PunchRow({ punch, day, onCorrect }: Props) {
     tone: withdrawn ? 'muted' : 'text',
     style: [styles.title, withdrawn && styles.struck],
   } satisfies ComponentProps<typeof Text>;
+  const paddingStart = useIconSize(ICON_SIZE) + GAP;
   const writeTime = punch.date === day.date ? format.time : format.dateTime;
   return (
     <View style={styles.row}>
       <View style={styles.head}>
-        <Icon icon={PUNCH_ICONS[kind]} tone="muted" size={18} directional />
+        <Icon
+          icon={PUNCH_ICONS[kind]}
+          tone="muted"
+          size={ICON_SIZE}
+          directional
+        />
         <View style={styles.titles}>
           <Text {...title}>{t(`punchKind.${kind}`)}</Text>
           <Text {...title}>{writeTime(deviceTime, day.timezone)}</Text>
         </View>
       </View>
-      <View style={styles.facts}>
+      <View style={[styles.facts, { paddingStart }]}>
         <View style={styles.chips}>
           <Chip {...verificationOf(punch)} />
           <Chip {...syncOf(punch)} />
@@ -49,26 +57,24 @@ export function PunchRow({ punch, day, onCorrect }: Props) {
           </Text>
         ))}
         {onCorrect && (
-          <View style={styles.action}>
-            <TextButton
-              label={t('day.correctPunch')}
-              onPress={() => onCorrect(punch.id)}
-            />
-          </View>
+          <TextButton
+            inline
+            label={t('day.correctPunch')}
+            onPress={() => onCorrect(punch.id)}
+          />
         )}
         {proposal &&
           proposal.status !== 'approved' &&
           punch.syncStatus === 'synced' && (
-            <View style={styles.action}>
-              <TextButton
-                label={t('day.openRequest')}
-                onPress={() =>
-                  navigation.navigate('RequestDetail', {
-                    id: proposal.requestId,
-                  })
-                }
-              />
-            </View>
+            <TextButton
+              inline
+              label={t('day.openRequest')}
+              onPress={() =>
+                navigation.navigate('RequestDetail', {
+                  id: proposal.requestId,
+                })
+              }
+            />
           )}
       </View>
     </View>
@@ -77,7 +83,7 @@ export function PunchRow({ punch, day, onCorrect }: Props) {
 
 const styles = StyleSheet.create({
   row: { gap: 6, paddingHorizontal: CARD_PADDING, paddingVertical: 12 },
-  head: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  head: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   titles: {
     flex: 1,
     flexDirection: 'row',
@@ -87,12 +93,6 @@ const styles = StyleSheet.create({
   },
   title: { flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
-  facts: { gap: 4, paddingStart: 28 },
+  facts: { gap: 4 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  action: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    marginTop: -8,
-    marginBottom: -10,
-  },
 });

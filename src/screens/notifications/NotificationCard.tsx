@@ -11,6 +11,7 @@ import { Touchable } from '../../components/buttons/Touchable';
 import { Card } from '../../components/cards/Card';
 import { Icon, type Glyph } from '../../components/icons/Icon';
 import { Text } from '../../components/text/Text';
+import { useLargeText } from '../../components/text/useLargeText';
 import { useFormat } from '../../hooks/useFormat';
 import { useNewsWording } from '../../hooks/useNewsWording';
 import { useNow } from '../../hooks/useNow';
@@ -31,15 +32,18 @@ export function NotificationCard({ notification, onOpen, onMarkRead }: Props) {
   const now = useNow(MINUTE);
   const { news, readAt, createdAt } = notification;
   const { title, body } = useNewsWording()(news);
+  const largeText = useLargeText();
   const look = lookOf(news);
   return (
     <View>
       <Card onPress={onOpen} style={styles.card}>
-        <View
-          style={[styles.disc, { backgroundColor: `${colors[look.tone]}22` }]}
-        >
-          <Icon {...look} />
-        </View>
+        {!largeText && (
+          <View
+            style={[styles.disc, { backgroundColor: `${colors[look.tone]}22` }]}
+          >
+            <Icon {...look} maxScale={1} />
+          </View>
+        )}
         <View style={styles.words}>
           <Text weight={readAt ? 'regular' : 'bold'}>{title}</Text>
           <Text variant="small" tone={readAt ? 'muted' : 'text'}>

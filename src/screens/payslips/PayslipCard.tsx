@@ -48,6 +48,7 @@ export function PayslipCard({ payslip, saved, opening, onPress }: Props) {
           <Icon
             icon={saved ? FileCheck : Download}
             tone={saved ? 'good' : 'muted'}
+            maxScale={1}
           />
         )}
       </View>
