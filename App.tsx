@@ -47,9 +47,6 @@ export function App({ device }: { device: Device }) {
     if (launch) {
       void device.lifecycle.hideSplash();
     }
-    if (launch !== 'failed') {
-      launch?.services.drawn.set(true);
-    }
   }, [device, launch]);
 
   if (!launch) {
@@ -63,7 +60,11 @@ export function App({ device }: { device: Device }) {
             <CrashScreen when="starting" onRestart={restart} />
           ) : (
             <CrashBoundary
-              onError={error => reportError(device, error)}
+              onError={error => {
+                reportError(device, error);
+                // The outbox must still be sent.
+                launch.services.drawn.set(true);
+              }}
               fallback={<CrashScreen when="running" onRestart={restart} />}
             >
               <RuntimeContext value={launch}>

@@ -31,6 +31,7 @@ export const ERROR_STATUS = {
   correction_unknown_punch: 422,
   rate_limited: 429,
   code_already_sent: 429,
+  code_locked: 429,
   internal: 500,
   unavailable: 503,
 } as const;

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { shift } from '../../test/support/calendar-builder';
 import { baghdad } from '../../test/support/punch-builder';
 import { toMs } from '../time/units';
-import { clockOutRange } from './forgotten';
+import { chosenInstant, clockOutRange } from './forgotten';
 
 const split = [shift('08:00', '12:00'), shift('13:00', '17:00')];
 const tomorrow = [shift('08:00', '12:00', '2027-01-11')];
@@ -29,3 +29,12 @@ it.each([
     suggested: toMs(baghdad(suggested)),
   });
 });
+
+it.each(['2027-10-31T00:30:00Z', '2027-10-31T01:30:00Z'])(
+  'keeps a suggestion of %s, in the hour that Berlin has twice',
+  instant => {
+    const suggested = Date.parse(instant);
+    const shown = { date: '2027-10-31', time: '02:30' };
+    expect(chosenInstant(shown, suggested, 'Europe/Berlin')).toBe(suggested);
+  },
+);

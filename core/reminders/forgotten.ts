@@ -1,5 +1,6 @@
 import type { Shift } from '../api/calendar';
 import { HOUR, MINUTE, toMs } from '../time/units';
+import { dateInZone, instantInZone, timeInZone } from '../time/zones';
 
 const USUAL_SHIFT_MS = 8 * HOUR;
 
@@ -39,6 +40,20 @@ export function proposedTimeFault(
     return 'too_early';
   }
   return at > now ? 'in_future' : null;
+}
+
+/** A wall time comes twice when the clocks go back, so an unchanged one stays as suggested. */
+export function chosenInstant(
+  { date, time }: { date: string; time: string },
+  suggested: number,
+  timezone: string,
+): number {
+  const isUnchanged =
+    date === dateInZone(suggested, timezone) &&
+    time === timeInZone(suggested, timezone);
+  return isUnchanged
+    ? wholeMinute(suggested)
+    : instantInZone(date, time, timezone);
 }
 
 /** A shift that ended long ago, with no punch since and no shift soon after it. */

@@ -11,6 +11,11 @@ export function isWorrying({ situation }: BoardMember): boolean {
   return WORRYING.includes(situation);
 }
 
+/** On shift, and not known to be at a site. */
+export function isOutOfPlace({ situation }: BoardMember): boolean {
+  return situation === 'away' || situation === 'not_seen';
+}
+
 /** Lifts those with a flag to just under those whose situation needs attention. */
 export function attentionFirst(board: readonly BoardMember[]): BoardMember[] {
   const needsAttention = (member: BoardMember) =>

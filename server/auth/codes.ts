@@ -20,12 +20,13 @@ function mailLimits(email: string): Limit[] {
   ];
 }
 
-/** One IP address gets only a share, so that it cannot lock the owner out. */
+/** One IP address gets only a share, so that it can lock the owner out only on that network. */
 function guessLimits(email: string, ip: string): Limit[] {
+  const daily = { windowMs: DAY, code: 'code_locked' } as const;
   return [
-    { key: `guesses ${ip} ${email}`, max: 20, windowMs: DAY },
+    { key: `guesses ${ip} ${email}`, max: 20, ...daily },
     { key: `guesses ${email}`, max: 25, windowMs: 15 * MINUTE },
-    { key: `daily-guesses ${email}`, max: 100, windowMs: DAY },
+    { key: `daily-guesses ${email}`, max: 100, ...daily },
   ];
 }
 

@@ -1,3 +1,4 @@
+import type { ErrorCode } from '@lerem/core/api/errors';
 import { MINUTE, toIso, toMs } from '@lerem/core/time/units';
 import type { Deps } from '../deps';
 import { ApiError } from '../http/api-error';
@@ -7,6 +8,8 @@ export interface Limit {
   key: string;
   max: number;
   windowMs: number;
+  /** What the refusal is called, if not `rate_limited`. */
+  code?: ErrorCode;
 }
 
 type LimitDeps = Pick<Deps, 'db' | 'now'>;
@@ -14,7 +17,7 @@ type LimitDeps = Pick<Deps, 'db' | 'now'>;
 /** Uses one of the limit, or refuses the call. */
 export async function spend(
   deps: LimitDeps,
-  { key, max, windowMs }: Limit,
+  { key, max, windowMs, code = 'rate_limited' }: Limit,
 ): Promise<void> {
   const now = deps.now();
   const usage = await deps.db.limits.use(
@@ -25,7 +28,7 @@ export async function spend(
   if (usage.used > max) {
     const retryAfterMs = toMs(usage.resetsAt) - now;
     throw new ApiError(
-      'rate_limited',
+      code,
       `Too many tries. Try again in ${Math.ceil(retryAfterMs / MINUTE)} min.`,
       { retryAfterMs },
     );

@@ -5,9 +5,8 @@ import type { TodayView } from '../types/attendance';
 import { useNow } from './useNow';
 
 /** Minutes worked and due. After midnight, they are those of the running shift's day. */
-export function useDayProgress({ date, status, days, calendar }: TodayView) {
+export function useDayProgress({ workDate, days, calendar }: TodayView) {
   const now = useNow(MINUTE);
-  const workDate = status.state === 'off' ? date : status.in.date;
   const day = days.find(candidate => candidate.date === workDate);
   return {
     worked: day ? liveTotal(day, now) : 0,

@@ -1,6 +1,9 @@
 import { useState } from 'react';
-import { proposedTimeFault } from '@lerem/core/reminders/forgotten';
-import { dateInZone, instantInZone, timeInZone } from '@lerem/core/time/zones';
+import {
+  chosenInstant,
+  proposedTimeFault,
+} from '@lerem/core/reminders/forgotten';
+import { dateInZone, timeInZone } from '@lerem/core/time/zones';
 import {
   proposalRange,
   proposePunch,
@@ -22,11 +25,11 @@ export function useProposalForm(draft: ProposalDraft) {
   useWatched(account.ledger.status);
   const now = device.clock.now();
   const range = proposalRange(account);
-  const suggested = draft.at ?? range.suggested;
+  const [suggested] = useState(draft.at ?? range.suggested);
   const [date, setDate] = useState(dateInZone(suggested, timezone));
   const [time, setTime] = useState(timeInZone(suggested, timezone));
   const [note, setNote] = useState('');
-  const at = instantInZone(date, time, timezone);
+  const at = chosenInstant({ date, time }, suggested, timezone);
 
   return {
     date,

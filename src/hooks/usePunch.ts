@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import type { PunchKind } from '@lerem/core/attendance/model';
+import { canPropose } from '../services/punch/proposal';
 import { createPunchFlow } from '../services/punch/punch-flow';
 import { useAccount } from './useAccount';
 import { useCamera } from './useCamera';
@@ -31,6 +32,7 @@ export function usePunch(kind: PunchKind, close: () => void) {
     state,
     camera: camera.props,
     canCapture: state.step === 'ready' && camera.ready,
+    canPropose: state.step === 'refused' && canPropose(state.refusal),
     capture(): void {
       const handle = camera.handle();
       if (handle) {

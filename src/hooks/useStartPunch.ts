@@ -21,9 +21,7 @@ export function useStartPunch(today: TodayView | undefined) {
       permissions.check('location'),
     ]);
     if (!faceEnrolled) {
-      navigation.navigate(
-        introduction.read() === 'finished' ? 'Enrollment' : 'Privacy',
-      );
+      navigation.navigate(introduction.isFinished() ? 'Enrollment' : 'Privacy');
     } else if (statuses.includes('denied')) {
       navigation.navigate('Permissions', { punch: kind });
     } else {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
+import { reaches } from '@lerem/core/history/segment-state';
 import { attentionFirst } from '@lerem/core/team/attention';
 import { dateInZone } from '@lerem/core/time/zones';
 import { teamApi } from '../redux/endpoints/team';
-import { reaches } from '../services/attendance/today';
 import { useRefreshWhileShown } from './useRefreshWhileShown';
 import { useRefetchAll, useRemote, useRemoteOfBoth } from './useRemote';
 

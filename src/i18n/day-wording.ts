@@ -14,10 +14,13 @@ export function createDayWording(language: Language, format: Format) {
   const span = (
     { start, end }: Pick<Segment, 'start' | 'end'>,
     timezone: string,
+    runsToNow = false,
   ) =>
     format.range(
       format.time(start, timezone),
-      end ? format.time(end, timezone) : t('history.open'),
+      end
+        ? format.time(end, timezone)
+        : t(runsToNow ? 'today.now' : 'history.open'),
     );
 
   return {

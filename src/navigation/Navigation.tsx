@@ -14,9 +14,9 @@ export function Navigation() {
   const session = useSession();
   const { theme, rightToLeft } = usePreferences();
   const profile = session.status === 'signed_in' ? session.profile : null;
-  const account = useRuntime().services.account.get();
+  const { account, drawn } = useRuntime().services;
   const isFirstRun =
-    profile?.faceEnrolled === false && !account?.introduction.read();
+    profile?.faceEnrolled === false && !account.get()?.introduction.hasBegun();
   const appearance = {
     theme: THEMES[theme],
     direction: rightToLeft ? 'rtl' : 'ltr',
@@ -29,6 +29,7 @@ export function Navigation() {
           key={profile?.id ?? session.status}
           {...appearance}
           initialState={isFirstRun ? FIRST_RUN : undefined}
+          onReady={() => drawn.set(true)}
           documentTitle={{ enabled: false }}
         >
           <Screens status={session.status} />

@@ -98,8 +98,10 @@ function subscribe({ dispatch }: Store, date: string) {
   const range = offlineRange(date);
   const near = monthsIn({ from: date, to: addDays(date, 1) });
 
+  // A week-old copy of a month that has just ended would lack its last days.
+  const firstLive = monthOf(addDays(date, -PAST_MS / DAY - 3));
   const usualAge = (month: string) =>
-    month < monthOf(date) ? PAST_MS : SETTLED_MS;
+    month < firstLive ? PAST_MS : SETTLED_MS;
   return [
     ...hold(ALWAYS, [
       dispatch(today.initiate(undefined, BY_AGE_ONLY)),

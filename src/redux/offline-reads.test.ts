@@ -66,19 +66,19 @@ describeOn('memory', 'offline reads', world => {
     expect(await callsAfter(20 * MINUTE)).toEqual(['calendar', 'me', 'today']);
   });
 
-  it('leave past months alone for a week', async () => {
+  it('leave a month alone for a week, once it is long over', async () => {
     const { phone, handset } = await employeeWithPhone(world);
     async function monthsFetchedAfter(ms: number) {
       await phone.relaunch(ms);
       const state = phone.app.store.getState();
-      return ['2027-02', '2027-03'].filter(
+      return ['2027-01', '2027-02'].filter(
         month =>
           history.select(month)(state).fulfilledTimeStamp ===
           handset.clock.now(),
       );
     }
-    expect(await monthsFetchedAfter(DAY)).toEqual(['2027-03']);
-    expect(await monthsFetchedAfter(6 * DAY)).toEqual(['2027-02', '2027-03']);
+    expect(await monthsFetchedAfter(DAY)).toEqual(['2027-02']);
+    expect(await monthsFetchedAfter(6 * DAY)).toEqual(['2027-01']);
   });
 
   it('give Today its state with no call before the first screen is drawn', async () => {

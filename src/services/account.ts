@@ -1,10 +1,9 @@
 import { openLedger } from './attendance/ledger';
+import { openIntroduction } from './face/introduction';
 import { keepProfileLanguage } from './language/profile-language';
 import { startPush } from './push/push';
 import { startReminders } from './reminders/reminders';
 import type { SignedIn } from './session/signed-in';
-import { cacheKey } from './storage/cache';
-import { slot } from './storage/slot';
 import { openPointQueue } from './sync/point-queue';
 import { openPunchQueue } from './sync/punch-queue';
 import { startSync } from './sync/sync';
@@ -39,11 +38,7 @@ export function startAccount(employee: SignedIn) {
     ledger,
     tracker,
     latestNews: push.latest,
-    /** How far they have come through the pages before enrollment. */
-    introduction: slot<'begun' | 'finished'>(
-      storage,
-      cacheKey(employeeId, 'introduction'),
-    ),
+    introduction: openIntroduction(employee),
     stop: stopAll([
       tracker.stop,
       keepStopNotice(employee, tracker.status),

@@ -6,6 +6,8 @@ import type { ShiftStatus } from '@lerem/core/attendance/status';
 export interface TodayView {
   /** Today's date in the employee's zone. */
   date: string;
+  /** The day that work now counts towards: a night shift's is the day it began. */
+  workDate: string;
   status: ShiftStatus;
   /** Today, after the earlier day of a segment that ran into it. */
   days: Day[];

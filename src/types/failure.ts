@@ -8,6 +8,7 @@ export type FailureCode =
   | 'storage_full'
   | 'camera_failed'
   | 'wrong_state'
+  | 'clock_wrong'
   | 'no_viewer'
   | 'cancelled';
 

@@ -157,6 +157,21 @@ describeContract('signing in with a code', world => {
     expect(world.inbox.messagesTo(email)[0].html).toContain('lang="ckb"');
   });
 
+  it('says that codes are locked, not to wait a moment, after a day’s wrong guesses', async () => {
+    const { email } = await world.hire();
+    const guess = () =>
+      world.nobody.refusal(verifyCode, { body: { email, code: '000000' } });
+    for (let round = 0; round < 4; round++) {
+      await ask(email);
+      for (let tries = 0; tries < 5; tries++) {
+        await guess();
+      }
+    }
+    await ask(email);
+
+    expect(await guess()).toBe('code_locked');
+  });
+
   it('limits one account, and not the colleague on the same network', async () => {
     const [eager, colleague] = [await world.hire(), await world.hire()];
 

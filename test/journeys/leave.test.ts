@@ -97,7 +97,7 @@ journey(
     await phone.tap('Half day');
     await phone.see(phone.t('errors.no_working_day'));
     await pickDates(phone, '2027-03-15', '2027-03-14');
-    await phone.see('The end date can’t be before');
+    await phone.see('The end date is before');
     await pickDates(phone, '2027-03-15', '2027-03-16');
     await phone.see('A half day must start and end');
     await phone.tap('Half day');

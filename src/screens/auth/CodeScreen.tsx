@@ -34,7 +34,11 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
       return;
     }
     const failure = await verifyCode(email, typed);
-    if (failure?.code === 'code_wrong' || failure?.code === 'code_expired') {
+    if (
+      failure?.code === 'code_wrong' ||
+      failure?.code === 'code_expired' ||
+      failure?.code === 'code_locked'
+    ) {
       boxes.current?.setValue('');
       setError(failureMessage(failure));
     } else if (failure) {

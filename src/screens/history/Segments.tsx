@@ -6,12 +6,14 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { liveMinutes } from '@lerem/core/attendance/days';
 import type { Day, Segment } from '@lerem/core/attendance/model';
 import {
   lacksClockOut,
   minutesSoFar,
   unpairedPunches,
 } from '@lerem/core/history/findings';
+import { segmentState } from '@lerem/core/history/segment-state';
 import { MINUTE } from '@lerem/core/time/units';
 import { Text } from '../../components/text/Text';
 import { useDayWording } from '../../hooks/useDayWording';
@@ -22,6 +24,11 @@ import { Line } from '../today/Line';
 const LOOKS = {
   counted: { icon: CircleCheck, tone: 'good', note: null },
   open: { icon: CircleDot, tone: 'good', note: null },
+  unverified: {
+    icon: Clock,
+    tone: 'waiting',
+    note: 'today.segment.unverified',
+  },
   held: { icon: Clock, tone: 'waiting', note: 'history.note.held' },
   awaiting_approval: {
     icon: Clock,
@@ -40,10 +47,12 @@ interface Props {
   day: Day;
   /** Leaves out the minutes of a running segment, as payroll does. */
   closedOnly?: boolean;
+  /** Counts a running segment up to "now", however long it has run. */
+  live?: boolean;
 }
 
 /** A day's segments as they stand on record, with their breaks. */
-export function Segments({ day, closedOnly }: Props) {
+export function Segments({ day, ...running }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const unpaired = unpairedPunches(day);
@@ -54,7 +63,7 @@ export function Segments({ day, closedOnly }: Props) {
           key={segment.inPunchId}
           segment={segment}
           day={day}
-          closedOnly={closedOnly}
+          {...running}
         />
       ))}
       {unpaired.map(({ id, kind, deviceTime }) => (
@@ -83,23 +92,28 @@ function RecordedSegment({
   segment,
   day,
   closedOnly,
+  live,
 }: Props & { segment: Segment }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useDayWording();
   const now = useNow(MINUTE);
-  const status = lacksClockOut(segment, now) ? 'unfinished' : segment.status;
-  const { icon, tone, note } = LOOKS[segment.held ? 'held' : status];
+  const status =
+    !live && lacksClockOut(segment, now) ? 'unfinished' : segment.status;
+  const { icon, tone, note } = LOOKS[segmentState({ ...segment, status }, day)];
+  const runsToNow = live && status === 'open';
   const endDate = segment.end && format.dateOf(segment.end, day.timezone);
   return (
     <Line
       icon={icon}
       tone={tone}
-      title={words.span(segment, day.timezone)}
+      title={words.span(segment, day.timezone, runsToNow)}
       value={
         !(closedOnly && status === 'open') && (
           <Text variant="label">
-            {format.duration(minutesSoFar(segment, day, now))}
+            {format.duration(
+              (live ? liveMinutes : minutesSoFar)(segment, day, now),
+            )}
           </Text>
         )
       }
@@ -111,7 +125,9 @@ function RecordedSegment({
       ) : null}
       {segment.breaks.map(pause => (
         <Text key={pause.start} variant="small" tone="muted">
-          {t('today.break', { span: words.span(pause, day.timezone) })}
+          {t('today.break', {
+            span: words.span(pause, day.timezone, runsToNow),
+          })}
         </Text>
       ))}
       {segment.overlong && (

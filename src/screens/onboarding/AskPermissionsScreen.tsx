@@ -29,7 +29,7 @@ export function AskPermissionsScreen({
   const { introduction } = useAccount();
   const [ask, busy] = useBusy(async () => {
     await askPermissions();
-    introduction.write('finished');
+    introduction.finish();
     if (route.params) {
       navigation.replace('Punch', { kind: route.params.punch });
     } else {

@@ -30,9 +30,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   const format = useFormat();
   const { faceEnrolled } = useProfile();
   const { introduction } = useAccount();
-  useEffect(() => {
-    introduction.write(introduction.read() ?? 'begun');
-  }, [introduction]);
+  useEffect(() => introduction.begin(), [introduction]);
   const periods = {
     photoDays: format.days(PHOTO_RETENTION_DAYS),
     pointDays: format.days(POINT_RETENTION_DAYS),

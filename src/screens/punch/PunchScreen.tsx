@@ -13,7 +13,7 @@ import { RefusalSheet } from './RefusalSheet';
 export function PunchScreen({ navigation, route }: ScreenProps<'Punch'>) {
   const { kind } = route.params;
   const { t } = useTranslation();
-  const { state, camera, canCapture, capture, retry } = usePunch(
+  const { state, camera, canCapture, canPropose, capture, retry } = usePunch(
     kind,
     navigation.goBack,
   );
@@ -48,7 +48,12 @@ export function PunchScreen({ navigation, route }: ScreenProps<'Punch'>) {
       }
     >
       {state.step === 'refused' ? (
-        <RefusalSheet kind={kind} refusal={state.refusal} onRetry={retry} />
+        <RefusalSheet
+          kind={kind}
+          refusal={state.refusal}
+          canPropose={canPropose}
+          onRetry={retry}
+        />
       ) : (
         <Page>
           <FaceCamera camera={camera} />

@@ -12,6 +12,7 @@ import { useFormat } from '../../hooks/useFormat';
 import type { ProposalDraft } from '../../hooks/useProposalForm';
 import { useDevice } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
+import { useTodayDate } from '../../hooks/useTodayDate';
 import type { ScreenProps } from '../../types/navigation';
 import type { PunchRefusal } from '../../types/punch';
 import { OutsideSiteDrawing } from './OutsideSiteDrawing';
@@ -21,35 +22,32 @@ import { explainRefusal, REFUSAL_LOOKS } from './refusals';
 interface Props {
   kind: PunchKind;
   refusal: PunchRefusal;
+  canPropose: boolean;
   onRetry(): void;
 }
 
 /** Says why a punch was refused, and always leaves a way on. */
-export function RefusalSheet({ kind, refusal, onRetry }: Props) {
+export function RefusalSheet({ kind, refusal, canPropose, onRetry }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation<ScreenProps<'Punch'>['navigation']>();
   const { clock, permissions } = useDevice();
-  const status = useToday().data?.status;
+  const date = useTodayDate();
+  const workDate = useToday().data?.workDate ?? date;
   const [refusedAt] = useState(() => clock.now());
   const [draft, setDraft] = useState<ProposalDraft | null>(null);
-  const { icon, settings, needsServer } = REFUSAL_LOOKS[refusal.reason];
+  const { icon, settings } = REFUSAL_LOOKS[refusal.reason];
   const title = t(`refusal.${refusal.reason}.title`);
   const body = explainRefusal(refusal, format);
   useAnnouncement(format.list([title, body]));
 
   function askManager() {
-    if (!needsServer) {
+    if (canPropose) {
       const refusedPunchId = 'punchId' in refusal ? refusal.punchId : undefined;
       return setDraft({ kind, at: refusedAt, refusedPunchId });
     }
-    // A night shift's punches belong to the day on which it began.
-    const date =
-      status && status.state !== 'off'
-        ? status.in.date
-        : format.dateOf(refusedAt);
     navigation.replace('Correction', {
-      date,
+      date: workDate,
       add: { kind, time: toIso(refusedAt) },
     });
   }

@@ -15,8 +15,6 @@ interface RefusalLook {
   icon: Glyph;
   /** The page of the phone's settings that puts it right. */
   settings?: 'app' | 'location';
-  /** The phone cannot date or keep a proposed punch, so asking takes the server. */
-  needsServer?: true;
 }
 
 export const REFUSAL_LOOKS: Record<PunchRefusal['reason'], RefusalLook> = {
@@ -28,13 +26,13 @@ export const REFUSAL_LOOKS: Record<PunchRefusal['reason'], RefusalLook> = {
   location_imprecise: { icon: LocateOff },
   outside_site: { icon: MapPinOff },
   no_site: { icon: MapPinOff },
-  clock_wrong: { icon: ClockAlert, needsServer: true },
+  clock_wrong: { icon: ClockAlert },
   camera_failed: { icon: CameraOff },
   no_clear_face: { icon: ScanFace },
   face_mismatch: { icon: ScanFace },
   not_enrolled: { icon: ScanFace },
-  storage_full: { icon: HardDrive, needsServer: true },
-  state_unknown: { icon: CloudOff, needsServer: true },
+  storage_full: { icon: HardDrive },
+  state_unknown: { icon: CloudOff },
   wrong_state: { icon: RefreshCw },
 };
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BoardMember, LocatedMember } from '@lerem/core/api/team';
+import { isOutOfPlace } from '@lerem/core/team/attention';
 import { HOUR, MINUTE, toMs } from '@lerem/core/time/units';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -29,11 +30,7 @@ export function MapCard({ members, located, sites, now, onPinPress }: Props) {
   const firstNames = located.map(({ name }) => firstNameOf(name));
   const listed = new Set(members.map(member => member.employeeId));
   const outOfPlace = new Set(
-    members
-      .filter(
-        ({ situation }) => situation === 'away' || situation === 'not_seen',
-      )
-      .map(member => member.employeeId),
+    members.filter(isOutOfPlace).map(member => member.employeeId),
   );
 
   function shortName(name: string): string {

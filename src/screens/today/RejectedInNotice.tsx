@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import { useTranslation } from 'react-i18next';
 import type { Punch } from '@lerem/core/attendance/model';
+import { refusalOf } from '@lerem/core/history/findings';
 import { Notice } from '../../components/feedback/Notice';
 import { useFormat } from '../../hooks/useFormat';
 import { useDevice } from '../../hooks/useRuntime';
@@ -13,10 +14,7 @@ export function RejectedInNotice({ punch }: { punch: Punch }) {
   const format = useFormat();
   const navigation = useNavigation();
   const { clock } = useDevice();
-  const reason = whyRefused(
-    punch.placeFault ??
-      (punch.faceStatus === 'rejected' ? 'face_mismatch' : null),
-  );
+  const reason = whyRefused(refusalOf(punch));
   return (
     <Notice
       icon={CircleX}

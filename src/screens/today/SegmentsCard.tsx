@@ -4,7 +4,7 @@ import type { Day } from '@lerem/core/attendance/model';
 import { Card } from '../../components/cards/Card';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
-import { SegmentLine } from './SegmentLine';
+import { Segments } from '../history/Segments';
 
 export function SegmentsCard({ day, isToday }: { day: Day; isToday: boolean }) {
   const format = useFormat();
@@ -22,9 +22,7 @@ export function SegmentsCard({ day, isToday }: { day: Day; isToday: boolean }) {
           {format.weekdayDate(day.date)}
         </Text>
       )}
-      {day.segments.map(segment => (
-        <SegmentLine key={segment.inPunchId} segment={segment} day={day} />
-      ))}
+      <Segments day={day} live />
     </Card>
   );
 }

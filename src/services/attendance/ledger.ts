@@ -1,6 +1,10 @@
 import type { Calendar } from '@lerem/core/api/calendar';
 import type { Day } from '@lerem/core/attendance/model';
-import { shiftStatus, type ShiftStatus } from '@lerem/core/attendance/status';
+import {
+  CLOCK_TOLERANCE_MS,
+  shiftStatus,
+  type ShiftStatus,
+} from '@lerem/core/attendance/status';
 import { mergePunches, punchesOf } from '@lerem/core/sync/merge';
 import { offlineRange } from '@lerem/core/sync/offline-range';
 import { MINUTE, toMs } from '@lerem/core/time/units';
@@ -79,6 +83,15 @@ export function openLedger(
     /** Null, as is `status`, until a fresh install has heard from the server. */
     today,
     status,
+
+    /** Rejected and unpaired ones count too: each would cut short a punch dated before it. */
+    lastPunchAt(): number {
+      const times = punchesOf(days ?? [])
+        .filter(punch => !punch.withdrawn)
+        .map(punch => toMs(punch.deviceTime))
+        .filter(time => time <= clock.now() + CLOCK_TOLERANCE_MS);
+      return Math.max(toMs(status.get()?.since ?? 0), ...times);
+    },
 
     /** Lets go of the verdicts that the cache now shows wherever they matter. */
     releaseReceipts(history: readonly Day[]): void {

@@ -1,23 +1,23 @@
 import type { Calendar, Shift } from '@lerem/core/api/calendar';
 import { emptyDay } from '@lerem/core/attendance/days';
-import type { Day } from '@lerem/core/attendance/model';
 import type { ShiftStatus } from '@lerem/core/attendance/status';
+import { reaches } from '@lerem/core/history/segment-state';
 import { outlastedShift } from '@lerem/core/reminders/forgotten';
 import { calendarWithin } from '@lerem/core/sync/merge';
 import { addDays } from '@lerem/core/time/dates';
 import { toMs } from '@lerem/core/time/units';
-import { dateInZone } from '@lerem/core/time/zones';
 import type { TodayView } from '../../types/attendance';
 
 /** Cuts what the phone knows of the days around today down to what Today shows. */
 export function todayView(
-  known: Omit<TodayView, 'overdue'>,
+  known: Omit<TodayView, 'workDate' | 'overdue'>,
   timezone: string,
   now: number,
 ): TodayView {
   const { date, status, days, calendar } = known;
   return {
     date,
+    workDate: status.state === 'off' ? date : status.in.date,
     status,
     days: [
       ...days.filter(day => day.date !== date && reaches(day, date)),
@@ -26,16 +26,6 @@ export function todayView(
     calendar: planFor(calendar, date, now),
     overdue: overdueClockOut(status, calendar.shifts, now),
   };
-}
-
-/** Whether a day has a segment that is running, or that began or ended on the date. */
-export function reaches(day: Day, date: string): boolean {
-  return day.segments.some(
-    ({ status, end }) =>
-      day.date === date ||
-      status === 'open' ||
-      (end && dateInZone(end, day.timezone) === date),
-  );
 }
 
 function overdueClockOut(

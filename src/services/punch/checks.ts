@@ -35,13 +35,6 @@ function wrongClock(offMs: number): PunchRefusal | null {
  * Punches pair in time order, so a clock that was nudged back must not date
  * one before the punch that it follows.
  */
-export function afterLastPunch(account: Account, at: number): string {
-  return toIso(Math.max(at, lastPunchAt(account) + 1));
-}
-
-/** A rejected clock-in counts too: it would cut short a segment begun before it. */
-export function lastPunchAt({ ledger }: Account): number {
-  const status = ledger.status.get();
-  const voided = status?.state === 'off' ? status.voidedIn : null;
-  return toMs(status?.since ?? voided?.deviceTime ?? 0);
+export function afterLastPunch({ ledger }: Account, at: number): string {
+  return toIso(Math.max(at, ledger.lastPunchAt() + 1));
 }

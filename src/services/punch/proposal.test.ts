@@ -1,8 +1,9 @@
-import { getToday } from '@lerem/core/api/attendance';
+import { randomUUID } from 'node:crypto';
+import { getToday, syncPunches } from '@lerem/core/api/attendance';
 import { decideRequest, listRequests } from '@lerem/core/api/requests';
 import { HOUR, MINUTE, toMs } from '@lerem/core/time/units';
 import { expect, it } from 'vitest';
-import { employeeWithPhone } from '../../../test/fakes/test-phone';
+import { employeeWithPhone, ON_SITE } from '../../../test/fakes/test-phone';
 import { START } from '../../../test/support/clock';
 import { describeOn } from '../../../test/support/contract';
 import { deciding } from '../../../test/support/self-service';
@@ -95,6 +96,44 @@ describeOn('memory', 'a punch that the manager is asked to add', world => {
     const { requests } = await person.call(listRequests);
     await manager.call(decideRequest, deciding(requests[0], 'approved'));
     expect(await minutes()).toBe(240);
+  });
+
+  it('cannot be dated before a clock-out that has no clock-in', async () => {
+    const { person, phone } = await employeeWithPhone(world);
+    const out = {
+      id: randomUUID(),
+      kind: 'out',
+      deviceTime: START,
+      ...ON_SITE,
+      accuracyM: 10,
+    };
+    await person.call(syncPunches, { body: { punches: [out] } });
+    await phone.reopen();
+    expect(() =>
+      proposePunch(phone.account(), {
+        kind: 'in',
+        at: toMs(START) - HOUR,
+        note: '',
+      }),
+    ).toThrow('invalid_input');
+  });
+
+  it('is refused while the clock is known to be wrong, whatever else was', async () => {
+    const { phone, handset } = await employeeWithPhone(world, {
+      alter: device => ({
+        ...device,
+        clock: { ...device.clock, now: () => device.clock.now() + 10 * MINUTE },
+      }),
+    });
+    handset.permissions.camera = 'blocked';
+    const flow = await phone.app.openPunch('in');
+    await phone.settle();
+    expect(flow.state.get()).toMatchObject({
+      refusal: { reason: 'clock_wrong' },
+    });
+    expect(() =>
+      proposePunch(phone.account(), { kind: 'in', at: toMs(START), note: '' }),
+    ).toThrow('clock_wrong');
   });
 
   it('cannot be dated before a rejected clock-in, which would end it', async () => {

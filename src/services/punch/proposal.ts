@@ -9,9 +9,10 @@ import {
   type ClockOutRange,
 } from '@lerem/core/reminders/forgotten';
 import { toIso } from '@lerem/core/time/units';
+import type { PunchRefusal } from '../../types/punch';
 import type { Account } from '../account';
 import { FailureError } from '../failure';
-import { afterLastPunch, lastPunchAt } from './checks';
+import { afterLastPunch, clockRefusal } from './checks';
 
 export interface Proposal {
   kind: PunchKind;
@@ -22,11 +23,21 @@ export interface Proposal {
   refusedPunchId?: string;
 }
 
+/** After these the phone cannot date or keep a punch, so it takes a correction. */
+const BEYOND_THE_PHONE: PunchRefusal['reason'][] = [
+  'clock_wrong',
+  'storage_full',
+  'state_unknown',
+];
+
+export function canPropose({ reason }: PunchRefusal): boolean {
+  return !BEYOND_THE_PHONE.includes(reason);
+}
+
 /** The earliest that a punch can be proposed for, and when a running segment likely ended. */
-export function proposalRange(account: Account): ClockOutRange {
-  const { device, ledger } = account;
+export function proposalRange({ device, ledger }: Account): ClockOutRange {
   const status = ledger.status.get();
-  const last = toIso(lastPunchAt(account));
+  const last = toIso(ledger.lastPunchAt());
   const start = status && status.state !== 'off' ? status.in.deviceTime : last;
   return clockOutRange(
     { start, lastPunchAt: last },
@@ -44,6 +55,9 @@ export function proposePunch(
   const status = account.ledger.status.get();
   if (!status || !nextState(status.state, kind)) {
     throw new FailureError('wrong_state');
+  }
+  if (account.online.get() && clockRefusal(account)) {
+    throw new FailureError('clock_wrong');
   }
   if (proposedTimeFault(at, proposalRange(account), now)) {
     throw new FailureError(at > now ? 'correction_in_future' : 'invalid_input');

@@ -97,7 +97,10 @@ export function createPunchFlow(account: Account, kind: PunchKind) {
       // One call brings the fences up to date and tells the server's time.
       sitesChecked = account.refreshProfile().then(() => {
         const wrongClock = clockRefusal(account);
-        if (wrongClock && thisAttempt === attempt) {
+        // It overrules any other refusal, after which a punch could be proposed.
+        const isCurrent =
+          thisAttempt === attempt || state.get().step === 'refused';
+        if (wrongClock && isCurrent) {
           refuse(wrongClock);
         }
       }, account.report);
