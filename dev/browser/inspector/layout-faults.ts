@@ -40,7 +40,7 @@ const fault = (kind: LayoutFault['kind'], text: string) => ({ kind, text });
 
 function wordsOf(node: Text): Ink[] {
   const range = new Range();
-  const words = node.data.matchAll(/[\p{L}\p{N}][\p{L}\p{M}\p{N}:]*/gu);
+  const words = node.data.matchAll(/[\p{L}\p{N}][\p{L}\p{M}\p{N}:–\u2060]*/gu);
   return Array.from(words, ({ 0: word, index }) => {
     range.setStart(node, index);
     range.setEnd(node, index + word.length);
@@ -73,7 +73,7 @@ function overflowOf({ text, element, boxes }: Ink): LayoutFault[] {
       (!scrollsDown && Math.max(top - ink.top, ink.bottom - bottom) > SLACK_PX);
     const holdsIt =
       style.display !== 'contents' && (!floats || style.overflowX === 'hidden');
-    floats ||= style.position === 'absolute';
+    floats ||= ['absolute', 'fixed'].includes(style.position);
     if (holdsIt && boxes.some(sticksOut)) {
       const hasEllipsis =
         style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none';

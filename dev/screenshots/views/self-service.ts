@@ -1,5 +1,5 @@
 import { LOGINS } from '../../company/people';
-import { see, tap, tapWords, type Step, type View } from './view';
+import { holdToasts, see, tap, tapWords, type Step, type View } from './view';
 
 const pick =
   (date: string): Step =>
@@ -137,6 +137,7 @@ export const SELF_SERVICE_VIEWS: View[] = [
       phone => phone.addAuthenticator(),
       SETTINGS,
       tap('passkeys.title'),
+      holdToasts,
       tap('passkeys.add'),
       see('passkeys.added'),
     ],

@@ -52,7 +52,7 @@ function OnOpenScreen(props: Props) {
 }
 
 function Toast({ toast, place }: Props) {
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   return (
     <Appear
       motion="fade"
@@ -61,7 +61,7 @@ function Toast({ toast, place }: Props) {
         styles.toast,
         place,
         {
-          backgroundColor: colors.sheet,
+          backgroundColor: dark ? colors.raised : colors.sheet,
           borderColor: colors[toast.tone],
         },
       ]}

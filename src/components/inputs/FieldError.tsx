@@ -1,23 +1,19 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { TIGHT_TEXT_SCALE } from '../../themes/metrics';
 import { Icon } from '../icons/Icon';
 import { Text } from '../text/Text';
+import { useLargeText } from '../text/useLargeText';
 
 export function FieldError({ message }: { message: string | undefined }) {
+  const largeText = useLargeText();
   useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
     <View role="alert" style={styles.line}>
-      <Icon
-        icon={CircleAlert}
-        tone="bad"
-        size={16}
-        maxScale={TIGHT_TEXT_SCALE}
-      />
+      {!largeText && <Icon icon={CircleAlert} tone="bad" size={16} />}
       <Text variant="small" tone="bad" style={styles.words}>
         {message}
       </Text>

@@ -6,6 +6,7 @@ import { hasArabicScript } from '../../i18n/bidi';
 import { CONTROL_HEIGHT } from '../../themes/metrics';
 import { typeStyle } from '../../themes/typography';
 import { Icon, type Glyph } from '../icons/Icon';
+import { useLargeText } from '../text/useLargeText';
 import { Field, type FieldProps } from './Field';
 import { fieldBox } from './field-box';
 
@@ -25,6 +26,7 @@ function ThemedInput({
 }: Props) {
   const { colors, dark } = useTheme();
   const rightToLeft = useRightToLeft();
+  const largeText = useLargeText();
   const [focused, setFocused] = useState(false);
   const { lineHeight, ...font } = typeStyle(
     'body',
@@ -33,7 +35,7 @@ function ThemedInput({
   return (
     <Field label={label} error={error} hint={hint}>
       <View style={fieldBox(colors, { error, focused })}>
-        {icon && !props.multiline && (
+        {icon && !largeText && !props.multiline && (
           <Icon icon={icon} tone="muted" size={18} />
         )}
         <TextInput

@@ -58,7 +58,7 @@ export function SegmentedControl<Value extends string>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: 24 },
-  segment: { flex: 1, padding: 4 },
+  segment: { flexGrow: 1, flexShrink: 1, padding: 4 },
   pill: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/badges/Avatar';
 import { Text } from '../../components/text/Text';
+import { useLargeText } from '../../components/text/useLargeText';
 import { useFormat } from '../../hooks/useFormat';
 import { useProfile } from '../../hooks/useProfile';
 
@@ -9,9 +10,10 @@ export function ProfileSummary() {
   const { t } = useTranslation();
   const format = useFormat();
   const { name, email, managerName } = useProfile();
+  const largeText = useLargeText();
   return (
     <View style={styles.summary}>
-      <Avatar name={name} size={60} />
+      {!largeText && <Avatar name={name} size={60} />}
       <View style={styles.words}>
         <Text variant="title">{format.isolate(name)}</Text>
         <Text variant="small" tone="muted">
