@@ -35,6 +35,7 @@ export function DateCard({
   const { colors } = useTheme();
   const format = useFormat();
   const stacked = useLargeText();
+  const maxScale = stacked ? 2 : TIGHT_TEXT_SCALE;
   const scale = Math.min(useWindowDimensions().fontScale, TIGHT_TEXT_SCALE);
   // Arabic and Sorani have no short names for the weekdays.
   const minWidth = (useRightToLeft() ? 72 : 54) * scale;
@@ -50,7 +51,7 @@ export function DateCard({
           variant="title"
           tone={isToday ? 'good' : 'text'}
           centered
-          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          maxFontSizeMultiplier={maxScale}
           style={styles.number}
         >
           {Number(date.slice(8))}
@@ -59,7 +60,7 @@ export function DateCard({
           variant="caption"
           tone={isToday ? 'good' : 'muted'}
           centered
-          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          maxFontSizeMultiplier={maxScale}
         >
           {isToday ? t('tabs.Today') : format.weekday(date)}
         </Text>

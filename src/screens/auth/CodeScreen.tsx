@@ -12,7 +12,6 @@ import { useBusy } from '../../hooks/useBusy';
 import { useSession } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
 import { failureMessage } from '../../i18n/messages';
-import { TIGHT_TEXT_SCALE } from '../../themes/metrics';
 import type { ScreenProps } from '../../types/navigation';
 import { CodeBoxes } from './CodeBoxes';
 import { Entrance } from './Entrance';
@@ -53,7 +52,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
         <View style={styles.address}>
           <Text
             centered
-            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+
             style={styles.email}
           >
             {email}
