@@ -34,7 +34,8 @@ function calendarColumns({ from, to }: DateRange) {
         (select name from sites where id = site_id) as "siteName",
         left(start_time::text, 5) as "startTime",
         left(end_time::text, 5) as "endTime",
-        ${isoText('starts_at')} as "startsAt", ${isoText('ends_at')} as "endsAt"
+        ${raw.raw(isoText('starts_at'))} as "startsAt",
+        ${raw.raw(isoText('ends_at'))} as "endsAt"
       from shift_assignments
       where employee_id = e.id and date between ${from} and ${to}
     ) shift

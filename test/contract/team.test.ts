@@ -63,6 +63,17 @@ describeContract('a manager’s team', world => {
     ]);
   });
 
+  it('gives a name as it was typed, and a point that is hours old', async () => {
+    const name = 'Aram "Ari" \\ ئارام';
+    const { manager, punch, share } = await hireWorker(world, { name });
+    await punch('in', '08:00');
+    await share(point('08:01'));
+    world.clock.set(at('12:00'));
+    expect((await manager.call(getTeamLocations)).members).toMatchObject([
+      { name, point: { recordedAt: at('08:01') } },
+    ]);
+  });
+
   it('is not misled by a punch dated in the future', async () => {
     const { manager, checked, send } = await hireWorker(world);
     await send(await checked('in', '03-09 08:00'));
