@@ -60,16 +60,19 @@ export function coveringPart(
   }
   const between = (start: number, end: number) =>
     window.punches.filter((_, at) => start <= times[at]! && times[at]! < end);
-  const midnights = Array.from(
-    new Set([...between(from, until), ...changed].map(({ date }) => date)),
-    toMs,
+  const dates = new Set(
+    [...between(from, until), ...changed].map(({ date }) => date),
   );
+  const midnights = Array.from(dates, toMs);
   const dawn = Math.min(...midnights) - ZONE_FURTHEST_AHEAD;
   const dusk = Math.max(...midnights) + DAY + ZONE_FURTHEST_BEHIND;
-  const earliest = starts.filter(start => start < dawn).at(-1);
-  return earliest !== undefined && starts.some(start => start >= dusk)
-    ? between(Math.min(earliest, from), Infinity)
-    : null;
+  if (starts[0]! >= dawn || starts.at(-1)! < dusk) {
+    return null;
+  }
+  const firstOfDays =
+    times[window.punches.findIndex(({ date }) => dates.has(date))];
+  const needed = Math.min(firstOfDays ?? from, from);
+  return between(starts.filter(start => start <= needed).at(-1)!, Infinity);
 }
 
 /** Compares the punches of a covering window before and after a change. */
