@@ -13,7 +13,11 @@ export function followTextScale() {
     limitTexts();
     newTexts.disconnect();
     if (scale() !== 1) {
-      newTexts.observe(document.body, { childList: true, subtree: true });
+      newTexts.observe(document.body, {
+        childList: true,
+        subtree: true,
+        attributeFilter: ['class'],
+      });
     }
     visualViewport?.dispatchEvent(new Event('resize'));
   }
