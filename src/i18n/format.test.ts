@@ -52,7 +52,7 @@ test('a range of bare times runs right to left in Arabic, whatever surrounds it'
   expect(ar.range('22:00', '06:00')).toBe(
     '\u2067\u206822:00\u2069\u00a0–\u2060\u00a0\u206806:00\u2069\u2069',
   );
-  expect(en.range('22:00', '06:00')).toBe('22:00–06:00');
+  expect(en.range('22:00', '06:00')).toBe('22:00–\u206006:00');
 });
 
 test('a name in the other direction keeps its own order', () => {
@@ -63,7 +63,7 @@ test('a name in the other direction keeps its own order', () => {
 
 test.each([
   ['2027-01-17', '2027-01-17', '17 Jan'],
-  ['2027-01-17', '2027-01-19', '17–19 Jan'],
+  ['2027-01-17', '2027-01-19', '17–\u206019 Jan'],
   ['2027-01-30', '2027-02-02', '30 Jan – 2 Feb'],
   ['2026-12-30', '2027-01-05', '30 Dec 2026 – 5 Jan 2027'],
 ])('%s to %s reads %s', (from, to, words) => {

@@ -6,8 +6,9 @@ import { isolate, joinInOrder } from './bidi';
 import { i18n } from './i18n';
 import { isRightToLeft } from './languages';
 
-/** A spaced dash at which no line ends. */
-const UNBROKEN_DASH = '\u00a0–\u2060\u00a0';
+/** No line ends at either of these. */
+const DASH = '–\u2060';
+const SPACED_DASH = `\u00a0${DASH}\u00a0`;
 
 // prettier-ignore
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'] as const;
@@ -35,7 +36,7 @@ export function createFormat(language: Language, timezone: string) {
     });
   const fullDate = (date: string) => `${dayMonth(date)} ${yearOf(date)}`;
   const range = (start: string, end: string) =>
-    joinInOrder([start, end], rightToLeft ? UNBROKEN_DASH : '–', rightToLeft);
+    joinInOrder([start, end], rightToLeft ? SPACED_DASH : DASH, rightToLeft);
   const list = (parts: readonly string[]) =>
     joinInOrder(parts, `${t('format.comma')} `, rightToLeft);
   const dateTime = (instant: Instant, zone = timezone) =>

@@ -72,7 +72,7 @@ export const dayCard = (phone: Phone, date: string) =>
   phone.page.getByTestId(`day-${date}`).filter({ visible: true }).last();
 
 export const withoutMarks = (text: string) =>
-  text.replace(/[\u2066-\u2069]/g, '');
+  text.replace(/[\u2060\u2066-\u2069]/g, '');
 
 export async function seeOnDay(phone: Phone, date: string, ...all: string[]) {
   const card = dayCard(phone, date);

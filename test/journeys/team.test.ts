@@ -44,7 +44,7 @@ journey(
     expect(await pin.evaluate(element => element.style.background)).toBe(GREY);
 
     await pin.click();
-    await theirs.see(/^08:00–open$/, 'Break 08:00–open');
+    await theirs.see(/^08:00–\u2060open$/, 'Break 08:00–open');
     await theirs.expectAccessible();
   },
 );
@@ -133,6 +133,6 @@ journey(
     await phone.type('Find by name', 'aziz ');
     await phone.seeNo('Avan');
     await phone.tap('Shilan · now');
-    await phone.see(/^08:00–open$/);
+    await phone.see(/^08:00–\u2060open$/);
   },
 );

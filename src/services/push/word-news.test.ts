@@ -16,7 +16,7 @@ const request = {
 const CASES: [string, string, News][] = [
   [
     'Your leave was approved',
-    'Annual, 17–19 Mar',
+    'Annual, 17–\u206019 Mar',
     { kind: 'leave_decided', status: 'approved', leave },
   ],
   [
@@ -31,7 +31,7 @@ const CASES: [string, string, News][] = [
   ],
   [
     '\u2068شیلان\u2069 asked for leave',
-    'Annual, 17–19 Mar',
+    'Annual, 17–\u206019 Mar',
     {
       kind: 'new_request_to_approve',
       employeeName: 'شیلان',

@@ -2,7 +2,7 @@ import type { Locator, Page } from 'playwright-core';
 
 export type Words = string | RegExp;
 
-const DIRECTION_MARKS = '[\\u200e\\u200f\\u2066-\\u2069]*';
+const INVISIBLE_MARKS = '[\\u200e\\u200f\\u2060\\u2066-\\u2069]*';
 const TAB_BEHIND = '[aria-hidden=true][style*="z-index: -1"]';
 const CONTROL_ROLES = [
   'button',
@@ -13,17 +13,17 @@ const CONTROL_ROLES = [
   'checkbox',
 ] as const;
 
-/** Matches the words whatever direction marks stand among them. */
+/** Matches the words whatever invisible marks stand among them. */
 function pattern(words: Words, whole: boolean): RegExp {
   if (words instanceof RegExp) {
     return words;
   }
   const letters = Array.from(
-    words.replace(new RegExp(DIRECTION_MARKS, 'g'), ''),
+    words.replace(new RegExp(INVISIBLE_MARKS, 'g'), ''),
     letter => letter.replace(/[.*+?^${}()|[\]\\]/, '\\$&').replace(/\s/, '\\s'),
   );
   return new RegExp(
-    (whole ? ['^', ...letters, '$'] : letters).join(DIRECTION_MARKS),
+    (whole ? ['^', ...letters, '$'] : letters).join(INVISIBLE_MARKS),
   );
 }
 
