@@ -48,7 +48,9 @@ export async function withStage<T>(
     );
     return await work({ company, demo });
   } finally {
-    await company.close();
-    await Promise.all([browser.close(), app.remove()]);
+    await browser.close();
+    // The phones went with the browser.
+    company.phones.length = 0;
+    await Promise.all([company.close(), app.remove()]);
   }
 }

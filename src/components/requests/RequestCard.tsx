@@ -8,6 +8,7 @@ import { GAP } from '../../themes/metrics';
 import { Chip } from '../badges/Chip';
 import { StatusCard } from '../cards/StatusCard';
 import { Text } from '../text/Text';
+import { useLargeText } from '../text/useLargeText';
 import { Requester } from './Requester';
 import { STATUS_LOOK } from './status-look';
 
@@ -28,6 +29,7 @@ export function RequestCard({ request, opens }: Props) {
   const navigation = useNavigation();
   const { title, detail } = useRequestWording(request);
   const { id, kind, status } = request;
+  const largeText = useLargeText();
   const look = STATUS_LOOK[status];
   const isOwn = useProfile().id === request.employeeId;
   // All that waits for a manager is pending, so the chip would only take room.
@@ -42,7 +44,7 @@ export function RequestCard({ request, opens }: Props) {
     >
       {!isOwn && <Requester request={request} />}
       <View style={styles.line}>
-        <View style={styles.words}>
+        <View style={[styles.words, largeText && styles.wholeLine]}>
           <Text variant="label">{title}</Text>
           <Text variant="small" tone="muted">
             {detail}
@@ -64,4 +66,5 @@ const styles = StyleSheet.create({
     rowGap: 6,
   },
   words: { flexGrow: 1, flexBasis: '52%' },
+  wholeLine: { flexBasis: '100%' },
 });
