@@ -136,6 +136,18 @@ describeOn('memory', 'a punch that the manager is asked to add', world => {
     ).toThrow('clock_wrong');
   });
 
+  it('is taken once the clock is put right, with no new answer from the server', async () => {
+    const { phone, handset } = await employeeWithPhone(world);
+    handset.clock.setError(10 * MINUTE);
+    expect(await phone.punch('in')).toMatchObject({
+      refusal: { reason: 'clock_wrong' },
+    });
+    handset.clock.setError(0);
+    const at = handset.clock.now();
+    proposePunch(phone.account(), { kind: 'in', at, note: '' });
+    expect(phone.state()).toBe('on_shift');
+  });
+
   it('cannot be dated before a rejected clock-in, which would end it', async () => {
     const { phone } = await employeeWithPhone(world);
     await phone.setConnected(false);
