@@ -3,6 +3,7 @@ import type { PunchKind } from '@lerem/core/attendance/model';
 import type { ShiftState } from '@lerem/core/attendance/state-machine';
 import type { Coordinates } from '@lerem/core/geo/distance';
 import { DAY, HOUR, MINUTE, SECOND } from '@lerem/core/time/units';
+import { CALL_TIMEOUT_MS } from '../../src/services/api/transport';
 import { proposePunch } from '../../src/services/punch/proposal';
 import type { Device } from '../../src/types/device';
 import { launchApp, quiet } from '../fakes/app';
@@ -23,6 +24,16 @@ interface Setting {
   alter?(device: Device): Device;
 }
 
+/** The phone's clock stands still, so a call that hangs needs its time limit brought on. */
+async function settle(handset: Handset): Promise<void> {
+  const limit = setInterval(
+    () => handset.clock.jump(CALL_TIMEOUT_MS),
+    CALL_TIMEOUT_MS,
+  );
+  await quiet(handset);
+  clearInterval(limit);
+}
+
 /** Someone who punches at all hours on an unreliable phone, and keeps a diary. */
 export async function startEmployee({
   handset,
@@ -37,7 +48,7 @@ export async function startEmployee({
   const diary: Entry[] = [];
   let app = await launchApp(handset, alter);
   await app.services.session.begin(tokens, '');
-  await quiet(handset);
+  await settle(handset);
 
   const state = () => app.account().ledger.status.get()?.state ?? 'off';
 
@@ -88,13 +99,13 @@ export async function startEmployee({
 
     async punchOnce() {
       // Now and then the next punch comes while calls are still under way.
-      await survives(async () => chance.oneIn(4) || quiet(handset));
+      await survives(async () => chance.oneIn(4) || settle(handset));
       await survives(async () => {
         clock.jump(chance.between(MINUTE, LONGEST_GAP_MS - 10 * MINUTE));
         if (chance.oneIn(connected.get() ? 10 : 4)) {
           connected.set(!connected.get());
         }
-        await quiet(handset);
+        await settle(handset);
       });
       const before = state();
       const [entry, confirmed] = await tryPunch(nextKind(before, chance));
@@ -116,7 +127,7 @@ export async function startEmployee({
         tries++
       ) {
         await relaunch();
-        await quiet(handset);
+        await settle(handset);
       }
     },
   };
