@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { modelFiles } from './model-files';
 import type { Pixels } from './photo';
+import { tuneModel } from './tune-model';
 
 export interface Model {
   run(feeds: { input: Tensor }): Promise<InferenceSession.ReturnType>;
@@ -8,7 +10,7 @@ export interface Model {
 
 export type Models = Record<'detect' | 'landmark' | 'feature', Model>;
 
-export function loadModel(file: string): Promise<Model> {
+export function startModel(file: Uint8Array): Promise<Model> {
   return InferenceSession.create(file, {
     // The default of one thread for each core costs four times the CPU.
     intraOpNumThreads: 1,
@@ -18,12 +20,26 @@ export function loadModel(file: string): Promise<Model> {
   });
 }
 
-export async function loadModels(modelDir: string): Promise<Models> {
+export async function loadModel(
+  path: string,
+  tune = tuneModel,
+): Promise<Model> {
+  try {
+    return await startModel(tune(await readFile(path)));
+  } catch (cause) {
+    throw new Error(`The face model ${path} does not load: ${String(cause)}`);
+  }
+}
+
+export async function loadModels(
+  modelDir: string,
+  tune = tuneModel,
+): Promise<Models> {
   const files = modelFiles(modelDir);
   return {
-    detect: await loadModel(files.detect),
-    landmark: await loadModel(files.landmark),
-    feature: await loadModel(files.feature),
+    detect: await loadModel(files.detect, tune),
+    landmark: await loadModel(files.landmark, tune),
+    feature: await loadModel(files.feature, tune),
   };
 }
 
