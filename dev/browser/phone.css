@@ -64,7 +64,9 @@ body,
   button {
     position: absolute;
     translate: -50% -50%;
-    padding: 0 9px;
+    padding: 0;
+    overflow: hidden;
+    text-overflow: ellipsis;
     border: 0;
     border-radius: 12px;
     color: #000;

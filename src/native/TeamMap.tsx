@@ -1,17 +1,25 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Circle, PROVIDER_GOOGLE } from 'react-native-maps';
+import MapView, {
+  Circle,
+  PROVIDER_GOOGLE,
+  type Region,
+} from 'react-native-maps';
+import type { Size } from '../components/map/place-labels';
 import { useTheme } from '../hooks/useTheme';
 import type { TeamMapProps } from '../types/device';
 import { regionAround } from './map-region';
-import { TeamPin } from './TeamPin';
+import { TeamPins } from './TeamPins';
 
 export function TeamMap({ sites, pins, dark, onPinPress }: TeamMapProps) {
   const { colors } = useTheme();
   const map = useRef<MapView>(null);
   const [ready, setReady] = useState(false);
+  const [size, setSize] = useState<Size>();
+  const [movedTo, setMovedTo] = useState<Region>();
   const places = [...sites, ...pins];
   const region = regionAround(places);
+  const inView = movedTo ?? region;
 
   // Only when someone comes or goes: a moving pin must not undo a pan or zoom.
   const placeIds = places
@@ -37,6 +45,8 @@ export function TeamMap({ sites, pins, dark, onPinPress }: TeamMapProps) {
       style={StyleSheet.absoluteFill}
       initialRegion={region}
       onMapReady={() => setReady(true)}
+      onLayout={event => setSize(event.nativeEvent.layout)}
+      onRegionChangeComplete={moved => setMovedTo(moved)}
       moveOnMarkerPress={false}
       pitchEnabled={false}
       rotateEnabled={false}
@@ -51,10 +61,14 @@ export function TeamMap({ sites, pins, dark, onPinPress }: TeamMapProps) {
           fillColor={`${colors.primary}26`}
         />
       ))}
-      {ready &&
-        pins.map(pin => (
-          <TeamPin key={pin.id} pin={pin} onPress={() => onPinPress(pin.id)} />
-        ))}
+      {inView && size && (
+        <TeamPins
+          pins={pins}
+          region={inView}
+          size={size}
+          onPress={onPinPress}
+        />
+      )}
     </MapView>
   );
 }

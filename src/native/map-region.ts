@@ -1,4 +1,6 @@
-import type { Region } from 'react-native-maps';
+import type { LatLng, Region } from 'react-native-maps';
+import type { Coordinates } from '@lerem/core/geo/distance';
+import type { Point, Size } from '../components/map/place-labels';
 
 const METRES_PER_DEGREE = 111_320;
 /** Keeps a lone pin from zooming the map in to a rooftop. */
@@ -17,7 +19,7 @@ export function regionAround(
   const lngs: number[] = [];
   for (const { lat, lng, radiusM = 0 } of places) {
     const north = Math.max(radiusM, LEAST_RADIUS_M) / METRES_PER_DEGREE;
-    const east = north / Math.cos((lat * Math.PI) / 180);
+    const east = north / narrowingAt(lat);
     lats.push(lat - north, lat + north);
     lngs.push(lng - east, lng + east);
   }
@@ -29,6 +31,28 @@ export function regionAround(
   };
 }
 
+/** Between places and pixels, on a map of this size that is fitted to the region. */
+export function projection(region: Region, { width, height }: Size) {
+  const narrowing = narrowingAt(region.latitude);
+  const perLat = Math.min(
+    height / region.latitudeDelta,
+    width / (region.longitudeDelta * narrowing),
+  );
+  const perLng = perLat * narrowing;
+  return {
+    toPoint: ({ lat, lng }: Coordinates): Point => ({
+      x: width / 2 + (lng - region.longitude) * perLng,
+      y: height / 2 - (lat - region.latitude) * perLat,
+    }),
+    toPlace: ({ x, y }: Point): LatLng => ({
+      latitude: region.latitude - (y - height / 2) / perLat,
+      longitude: region.longitude + (x - width / 2) / perLng,
+    }),
+  };
+}
+
+/** A degree of longitude, as a share of one of latitude. */
+const narrowingAt = (lat: number) => Math.cos((lat * Math.PI) / 180);
 const middle = (values: number[]) =>
   (Math.min(...values) + Math.max(...values)) / 2;
 const spread = (values: number[]) => Math.max(...values) - Math.min(...values);

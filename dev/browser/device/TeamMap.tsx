@@ -1,6 +1,20 @@
 import { useCallback, useState } from 'react';
+import {
+  DOT_SIZE,
+  LABEL_HEIGHT,
+  LABEL_PADDING,
+  WIDEST_LABEL,
+  type Size,
+} from '../../../src/components/map/place-labels';
 import type { TeamMapProps } from '../../../src/types/device';
-import { LABEL_HEIGHT_PX, plot, type Size } from './plot';
+import { plot } from './plot';
+
+const LABEL = {
+  height: LABEL_HEIGHT,
+  maxWidth: WIDEST_LABEL,
+  paddingInline: LABEL_PADDING,
+};
+const BARE_DOT = { width: DOT_SIZE, height: DOT_SIZE, background: 'none' };
 
 /** Sites and pins to scale on a plain grid, where a phone draws Google's map. */
 export function TeamMap({ sites, pins, dark, onPinPress }: TeamMapProps) {
@@ -13,6 +27,8 @@ export function TeamMap({ sites, pins, dark, onPinPress }: TeamMapProps) {
     return () => observer.disconnect();
   }, []);
   const drawn = plot(sites, pins, size);
+  // What is drawn last lies on top.
+  const stacked = [...drawn.pins].reverse();
 
   return (
     <div ref={measure} className={`map ${dark ? 'dark' : 'light'}`}>
@@ -25,27 +41,28 @@ export function TeamMap({ sites, pins, dark, onPinPress }: TeamMapProps) {
             </text>
           </g>
         ))}
-        {drawn.pins.map(({ pin, x, y, label }) => (
+        {stacked.map(({ pin, x, y, label }) => (
           <g key={pin.id} className="pin">
-            <line x1={x} y1={y} x2={x} y2={label.y} stroke={pin.color} />
+            {label && (
+              <line x1={x} y1={y} x2={x} y2={label.y} stroke={pin.color} />
+            )}
             <circle cx={x} cy={y} r={5} fill={pin.color} />
           </g>
         ))}
       </svg>
-      {drawn.pins.map(({ pin, label }) => (
+      {stacked.map(({ pin, x, y, label }) => (
         <button
           key={pin.id}
           data-testid="map-pin"
-          style={{
-            left: label.x,
-            top: label.y,
-            height: LABEL_HEIGHT_PX,
-            zIndex: Number(pin.onTop),
-            background: pin.color,
-          }}
+          aria-label={pin.label}
+          style={
+            label
+              ? { ...LABEL, left: label.x, top: label.y, background: pin.color }
+              : { ...BARE_DOT, left: x, top: y }
+          }
           onClick={() => onPinPress(pin.id)}
         >
-          {pin.label}
+          {label && pin.label}
         </button>
       ))}
     </div>

@@ -1,22 +1,17 @@
 import { distanceM, type Coordinates } from '@lerem/core/geo/distance';
 import type { Site } from '@lerem/core/geo/geofence';
+import {
+  labelWidth,
+  placeLabels,
+  type Point,
+  type Size,
+} from '../../../src/components/map/place-labels';
 import type { MapPin } from '../../../src/types/device';
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-interface Point {
-  x: number;
-  y: number;
-}
-
 const MARGIN_PX = 28;
-const DOT_PX = 12;
+const SITE_NAME_PX = 12;
 const LEAST_SPAN_M = 200;
 const LONG_NAME = /^(.{14}).{2,}/u;
-export const LABEL_HEIGHT_PX = 24;
 
 /** Lays sites and pins out in pixels, so that all of them fit. */
 export function plot(sites: Site[], pins: MapPin[], size: Size) {
@@ -54,65 +49,19 @@ export function plot(sites: Site[], pins: MapPin[], size: Size) {
     ...toPixels(site),
     radius: site.radiusM * scale,
   }));
-  const taken: Box[] = [
-    ...pins.map(pin => ({ ...toPixels(pin), width: DOT_PX, height: DOT_PX })),
-    ...fences.map(({ site, x, y, radius }) => ({
-      x,
-      y: y + radius + DOT_PX,
-      width: widthOf(site.name),
-      height: DOT_PX,
-    })),
-  ];
-  return {
-    sites: fences,
-    pins: [...pins].sort(onTopFirst).map(pin => {
-      const point = toPixels(pin);
-      const label = placeLabel(point, pin.label, taken, size);
-      taken.push(label);
-      return { pin, ...point, label };
-    }),
-  };
+  const siteNames = fences.map(({ site, x, y, radius }) => ({
+    x,
+    y: y + radius + SITE_NAME_PX,
+    width: labelWidth(site.name),
+    height: SITE_NAME_PX,
+  }));
+  const dots = pins.map(pin => ({ pin, ...toPixels(pin) }));
+  return { sites: fences, pins: placeLabels(dots, size, siteNames) };
 }
-
-const onTopFirst = (a: MapPin, b: MapPin) => Number(b.onTop) - Number(a.onTop);
-
-const widthOf = (text: string) =>
-  text.replace(/\p{Cf}/gu, '').length * 6.2 + 18;
 
 function metresFrom(origin: Coordinates, { lat, lng }: Coordinates): Point {
   return {
     x: Math.sign(lng - origin.lng) * distanceM(origin, { ...origin, lng }),
     y: Math.sign(origin.lat - lat) * distanceM(origin, { ...origin, lat }),
   };
-}
-
-/** Placed by its centre. */
-type Box = Point & Size;
-
-/** Above its pin, or in the nearest row where it covers nothing. */
-function placeLabel(pin: Point, text: string, taken: Box[], size: Size): Box {
-  const width = Math.min(widthOf(text), size.width);
-  const row = LABEL_HEIGHT_PX + 2;
-  const inside = (x: number) =>
-    Math.min(Math.max(x, width / 2 + 4), size.width - width / 2 - 4);
-  const aside = width / 2 - 2 * DOT_PX;
-  const boxes = [1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5]
-    .flatMap(rows => [pin.y - rows * row, pin.y + rows * row])
-    .flatMap(y =>
-      [0, aside, -aside].map(shift => ({
-        x: inside(pin.x + shift),
-        y,
-        width,
-        height: LABEL_HEIGHT_PX,
-      })),
-    );
-  const isFree = (box: Box) =>
-    box.y > row / 2 &&
-    box.y < size.height - row / 2 &&
-    taken.every(
-      other =>
-        Math.abs(other.y - box.y) >= (other.height + box.height) / 2 ||
-        Math.abs(other.x - box.x) >= (other.width + box.width) / 2,
-    );
-  return boxes.find(isFree) ?? boxes[0]!;
 }

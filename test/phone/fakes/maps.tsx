@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 export const PROVIDER_GOOGLE = 'google';
 export const animateToRegion = jest.fn();
 export const Marker = Pressable;
+export const Polyline = View;
 export const Circle = (props: object) => <View testID="fence" {...props} />;
 
 export default function MapView({ ref, onMapReady, ...props }) {
