@@ -16,16 +16,8 @@ export function usePermission(name: PermissionName) {
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   useEffect(() => {
-    // On Android only a request can tell a block from a denial.
     const check = () =>
-      permissions
-        .check(name)
-        .then(latest =>
-          setStatus(known =>
-            known === 'blocked' && latest === 'denied' ? known : latest,
-          ),
-        )
-        .catch(services.report);
+      permissions.check(name).then(setStatus).catch(services.report);
     void check();
     return whenOn(services.foreground, check);
   }, [permissions, services, name]);
