@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { CameraHandle } from '../types/device';
 import type { Failure } from '../types/failure';
+import { useBusy } from './useBusy';
 import { useCamera } from './useCamera';
 import { usePermission } from './usePermission';
 import { useRuntime } from './useRuntime';
@@ -10,7 +11,6 @@ export function useBackCamera(take: (camera: CameraHandle) => Promise<void>) {
   const { attempt, report } = useRuntime().services;
   const { status, request, openSettings } = usePermission('camera');
   const [asked, setAsked] = useState(false);
-  const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
   const camera = useCamera(
     'back',
@@ -24,6 +24,13 @@ export function useBackCamera(take: (camera: CameraHandle) => Promise<void>) {
       .finally(() => setAsked(true));
   }, [request, report]);
 
+  const [capture, busy] = useBusy(async () => {
+    const handle = camera.handle();
+    if (handle) {
+      setFailure(await attempt(() => take(handle)));
+    }
+  });
+
   return {
     camera: camera.props,
     ready: camera.ready,
@@ -32,14 +39,6 @@ export function useBackCamera(take: (camera: CameraHandle) => Promise<void>) {
     failure,
     openSettings: () => openSettings(),
     retry: () => setFailure(null),
-
-    async capture() {
-      const handle = camera.handle();
-      if (handle) {
-        setBusy(true);
-        setFailure(await attempt(() => take(handle)));
-        setBusy(false);
-      }
-    },
+    capture,
   };
 }

@@ -7,6 +7,7 @@ import {
   lacksComment,
   type Decision,
 } from '@lerem/core/api/decisions';
+import { useBusy } from './useBusy';
 import { useRequestActions, type RequestKind } from './useRequestActions';
 import { useToast } from './useToast';
 
@@ -21,13 +22,22 @@ const resolver = zodResolver(
 export function useDecisionForm(kind: RequestKind, id: string) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { decide, busy } = useRequestActions(kind, id);
+  const { decide } = useRequestActions(kind, id);
   const [status, setStatus] = useState<Decision['status'] | null>(null);
   const [done, setDone] = useState(false);
   const form = useForm({ resolver, defaultValues: { comment: '' } });
 
   // "Request approved" of the one before would seem to be about this one.
   useEffect(() => toast.dismiss(), [toast]);
+
+  const [send, busy] = useBusy(async (values: Decision) => {
+    const failure = await decide(values);
+    toast.outcome(failure, t(`approvals.done.${values.status}`));
+    if (!failure) {
+      setStatus(null);
+      setDone(true);
+    }
+  });
 
   return {
     control: form.control,
@@ -37,22 +47,12 @@ export function useDecisionForm(kind: RequestKind, id: string) {
     done,
     dirty: Boolean(form.formState.dirtyFields.comment),
     close: () => setStatus(null),
+    confirm: form.handleSubmit(send),
 
     begin(verdict: Decision['status']) {
       form.setValue('status', verdict);
       form.clearErrors();
       setStatus(verdict);
     },
-
-    confirm: form.handleSubmit(async values => {
-      const failure = await decide(values);
-      if (failure) {
-        toast.failure(failure);
-        return;
-      }
-      toast.success(t(`approvals.done.${values.status}`));
-      setStatus(null);
-      setDone(true);
-    }),
   };
 }

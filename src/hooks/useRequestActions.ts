@@ -20,10 +20,9 @@ const MUTATIONS = {
 /** The two ways in which a pending request ends. */
 export function useRequestActions(kind: RequestKind, id: string) {
   const { useCancel, useDecide } = MUTATIONS[kind];
-  const [cancel, cancelling] = useCancel();
-  const [decide, deciding] = useDecide();
+  const [cancel] = useCancel();
+  const [decide] = useDecide();
   return {
-    busy: cancelling.isLoading || deciding.isLoading,
     cancel: () => outcomeOf(cancel(id)),
     decide: (decision: Decision) => outcomeOf(decide({ id, ...decision })),
   };

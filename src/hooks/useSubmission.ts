@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 import type { Outcome } from '../types/failure';
+import { useBusy } from './useBusy';
 import { useRequestActions, type RequestKind } from './useRequestActions';
 import { useToast } from './useToast';
 
@@ -47,7 +48,9 @@ export function useSubmission<Fields>(
     return newId;
   }
 
-  async function replaceEarlier(fields: Fields) {
+  const [send] = useBusy((fields: Fields) => sendAs(id, fields));
+
+  const [replaceEarlier] = useBusy(async (fields: Fields) => {
     setPhase('sending');
     const failure = await earlier.cancel();
     if (!failure) {
@@ -60,7 +63,7 @@ export function useSubmission<Fields>(
       toast.failure(failure);
     }
     setPhase('editing');
-  }
+  });
 
   const submission: Submission = {
     phase,
@@ -68,5 +71,5 @@ export function useSubmission<Fields>(
     keepEarlier: () => setPhase('sent'),
     keepEditing: () => setPhase('editing'),
   };
-  return { id, submission, send: (fields: Fields) => sendAs(id, fields) };
+  return { id, submission, send };
 }

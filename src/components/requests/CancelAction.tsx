@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBusy } from '../../hooks/useBusy';
 import {
   useRequestActions,
   type RequestKind,
@@ -11,13 +13,15 @@ import { ConfirmSheet } from '../sheets/ConfirmSheet';
 export function CancelAction({ kind, id }: { kind: RequestKind; id: string }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const { cancel, busy } = useRequestActions(kind, id);
+  const { cancel } = useRequestActions(kind, id);
   const [asking, setAsking] = useState(false);
+  // Left open over another request, the question would seem to be about that one.
+  const focused = useIsFocused();
 
-  async function confirm() {
+  const [confirm, busy] = useBusy(async () => {
     toast.outcome(await cancel(), t('cancelRequest.done'));
     setAsking(false);
-  }
+  });
 
   return (
     <>
@@ -27,7 +31,7 @@ export function CancelAction({ kind, id }: { kind: RequestKind; id: string }) {
         onPress={() => setAsking(true)}
       />
       <ConfirmSheet
-        visible={asking}
+        visible={asking && focused}
         title={t('cancelRequest.title')}
         body={t('cancelRequest.body')}
         confirmLabel={t('cancelRequest.confirm')}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MAX_COMMENT } from '@lerem/core/api/decisions';
 import { useDecisionForm } from '../../hooks/useDecisionForm';
@@ -22,6 +23,8 @@ export function DecisionActions({
 }) {
   const { t } = useTranslation();
   const { status, ...form } = useDecisionForm(kind, id);
+  // Left open over another request, the sheet would seem to decide that one.
+  const focused = useIsFocused();
   return (
     <>
       <ButtonRow>
@@ -37,7 +40,7 @@ export function DecisionActions({
       </ButtonRow>
       {status && (
         <Sheet
-          visible
+          visible={focused}
           title={t(`approvals.question.${status}`)}
           body={t('approvals.final')}
           onClose={form.close}
