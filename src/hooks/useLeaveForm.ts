@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { leaveForm, type Balance, type LeaveForm } from '@lerem/core/api/leave';
 import { choiceProblem } from '@lerem/core/leave/quote';
 import { leaveApi } from '../redux/endpoints/leave';
-import { useDraftPhoto } from './useAttachment';
+import { useDraftPhoto } from './useDraftPhoto';
 import { outcomeOf, useRemote } from './useRemote';
 import { useSubmission } from './useSubmission';
 import { useToast } from './useToast';

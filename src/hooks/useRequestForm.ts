@@ -6,7 +6,7 @@ import {
   type RequestForm,
 } from '@lerem/core/api/requests';
 import { requestsApi } from '../redux/endpoints/requests';
-import { useDraftPhoto } from './useAttachment';
+import { useDraftPhoto } from './useDraftPhoto';
 import { outcomeOf } from './useRemote';
 import { useSubmission } from './useSubmission';
 

@@ -1,5 +1,7 @@
 /** Between the screen's edge and its content. */
 export const GUTTER = 16;
+/** Between a header and its content. */
+export const TOP_GUTTER = 12;
 /** Between cards, and between buttons. */
 export const GAP = 10;
 export const CARD_RADIUS = 10;

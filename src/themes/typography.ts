@@ -12,7 +12,7 @@ export const FONTS = {
   },
 } as const;
 
-export type Script = keyof typeof FONTS;
+type Script = keyof typeof FONTS;
 export type Weight = keyof typeof FONTS.latin;
 
 const VARIANTS = {

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import type { DraftPhoto } from '../../hooks/useAttachment';
+import type { DraftPhoto } from '../../hooks/useDraftPhoto';
 import { Button } from '../buttons/Button';
 import { ButtonRow } from '../buttons/ButtonRow';
 import { Field } from '../inputs/Field';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useDevice } from '../../hooks/useRuntime';
-import { GUTTER, TIGHT_TEXT_SCALE } from '../../themes/metrics';
+import { GUTTER, TIGHT_TEXT_SCALE, TOP_GUTTER } from '../../themes/metrics';
 import { THEMES } from '../../themes/themes';
 import type { CameraProps } from '../../types/device';
 import { Text } from '../text/Text';
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 240,
     marginHorizontal: -GUTTER,
-    marginTop: -12,
+    marginTop: -TOP_GUTTER,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     backgroundColor: colors.input,

@@ -9,7 +9,6 @@ export interface CardProps {
   onPress?(): void;
   style?: StyleProp<ViewStyle>;
   testID?: string;
-  'aria-label'?: string;
 }
 
 export function Card({ onPress, style, ...props }: CardProps) {

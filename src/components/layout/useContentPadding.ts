@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { GUTTER } from '../../themes/metrics';
+import { GUTTER, TOP_GUTTER } from '../../themes/metrics';
 
 /** The height at the foot of a screen that the home bar or punch button covers. */
 export const CoveredHeightContext = createContext(0);
@@ -8,7 +8,7 @@ export const CoveredHeightContext = createContext(0);
 export function useContentPadding() {
   return {
     paddingHorizontal: GUTTER,
-    paddingTop: 12,
+    paddingTop: TOP_GUTTER,
     paddingBottom: GUTTER + useContext(CoveredHeightContext),
   };
 }
