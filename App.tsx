@@ -7,7 +7,8 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashBoundary } from './src/components/feedback/CrashBoundary';
-import { RuntimeContext } from './src/hooks/useRuntime';
+import { usePreferences } from './src/hooks/usePreferences';
+import { RuntimeContext, useRuntime } from './src/hooks/useRuntime';
 import { i18n } from './src/i18n/i18n';
 import { phoneLanguage } from './src/i18n/languages';
 import { Navigation } from './src/navigation/Navigation';
@@ -37,7 +38,6 @@ function launchOn(device: Device): Promise<Launch> {
 
 export function App({ device }: { device: Device }) {
   const [launch, setLaunch] = useState<Launch | null>(null);
-  const restart = () => device.lifecycle.restart();
 
   useEffect(() => {
     void launchOn(device).then(setLaunch);
@@ -57,25 +57,42 @@ export function App({ device }: { device: Device }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
           {launch === 'failed' ? (
-            <CrashScreen when="starting" onRestart={restart} />
+            <CrashScreen
+              when="starting"
+              onRestart={() => device.lifecycle.restart()}
+            />
           ) : (
-            <CrashBoundary
-              onError={error => {
-                reportError(device, error);
-                // The outbox must still be sent.
-                launch.services.drawn.set(true);
-              }}
-              fallback={<CrashScreen when="running" onRestart={restart} />}
-            >
-              <RuntimeContext value={launch}>
-                <Provider store={launch.store}>
-                  <Navigation />
-                </Provider>
-              </RuntimeContext>
-            </CrashBoundary>
+            <RuntimeContext value={launch}>
+              <Provider store={launch.store}>
+                <Running />
+              </Provider>
+            </RuntimeContext>
           )}
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+function Running() {
+  const { device, services } = useRuntime();
+  const { theme } = usePreferences();
+  return (
+    <CrashBoundary
+      onError={error => {
+        reportError(device, error);
+        // The outbox must still be sent.
+        services.drawn.set(true);
+      }}
+      fallback={
+        <CrashScreen
+          when="running"
+          theme={theme}
+          onRestart={() => device.lifecycle.restart()}
+        />
+      }
+    >
+      <Navigation />
+    </CrashBoundary>
   );
 }

@@ -9,8 +9,13 @@ import { createFakeDevice } from '../../../test/fakes/device';
 import { createHandset } from '../../../test/fakes/handset';
 import type { Device } from '../../types/device';
 
-function launch(change: (device: Device) => Partial<Device>) {
-  const fake = createFakeDevice(createHandset('http://localhost', 0));
+const newHandset = () => createHandset('http://localhost', 0);
+
+function launch(
+  change: (device: Device) => Partial<Device>,
+  handset = newHandset(),
+) {
+  const fake = createFakeDevice(handset);
   const lifecycle = {
     ...fake.lifecycle,
     hideSplash: jest.fn(),
@@ -41,18 +46,29 @@ test('storage that will not open lifts the splash and offers a restart, in the p
   await waitFor(() => expect(restart).toHaveBeenCalledTimes(1));
 });
 
-test('a screen that throws is reported, and a restart is offered', async () => {
+test('a screen that throws is reported, and a restart is offered in the chosen theme', async () => {
   // React logs what a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const { hideSplash, restart, record } = launch(({ passkeys }) => ({
-    passkeys: {
-      ...passkeys,
-      isSupported() {
-        throw new Error('No such module');
+  const handset = newHandset();
+  handset.stored.set(
+    'persist:preferences',
+    JSON.stringify({ theme: '"light"' }),
+  );
+  const { hideSplash, restart, record } = launch(
+    ({ passkeys }) => ({
+      passkeys: {
+        ...passkeys,
+        isSupported() {
+          throw new Error('No such module');
+        },
       },
-    },
-  }));
+    }),
+    handset,
+  );
   fireEvent.press(await screen.findByRole('button', { name: 'Restart Lerem' }));
+  expect(screen.getByText('Something went wrong')).toHaveStyle({
+    color: '#000000',
+  });
   expect(hideSplash).toHaveBeenCalled();
   expect(record).toHaveBeenCalledTimes(1);
   await waitFor(() => expect(restart).toHaveBeenCalledTimes(1));

@@ -9,14 +9,16 @@ import { THEMES } from '../../themes/themes';
 
 interface Props {
   when: 'starting' | 'running';
+  /** The choice is in storage, so a failed start does not know it. */
+  theme?: keyof typeof THEMES;
   onRestart(): void;
 }
 
 /** Needs neither the store nor the navigator, since either may be what broke. */
-export function CrashScreen({ when, onRestart }: Props) {
+export function CrashScreen({ when, theme = 'dark', onRestart }: Props) {
   const { t, i18n } = useTranslation();
   return (
-    <Appearance theme={THEMES.dark} direction={i18n.dir()}>
+    <Appearance theme={THEMES[theme]} direction={i18n.dir()}>
       <Screen
         footer={<Button label={t('crash.restart')} onPress={onRestart} />}
       >
