@@ -96,7 +96,18 @@ test('an age is in its largest whole unit, and never in the future', () => {
 
 test('a time from another day says which day', () => {
   expect(en.recentTime(NOW - HOUR, NOW)).toBe('14:00');
-  expect(en.recentTime(NOW - 16 * HOUR, NOW)).toBe('6 Jan, 23:00');
+  expect(en.recentTime(NOW - 16 * HOUR, NOW)).toBe('23:00 yesterday');
+  expect(
+    [en, ar, ckb].map(format => format.recentTime(NOW - 2 * DAY, NOW)),
+  ).toEqual([
+    '15:00 on 5 Jan',
+    '15:00 يوم 5 كانون الثاني',
+    '15:00ی 5ی کانوونی دووەم',
+  ]);
+});
+
+test('a report’s day turns at their own midnight', () => {
+  expect(en.recentTime(NOW - 16 * HOUR, NOW, 'Asia/Dubai')).toBe('00:00');
 });
 
 test('distances turn to kilometres at a thousand metres', () => {

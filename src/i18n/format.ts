@@ -1,5 +1,5 @@
 import type { Language, LocalName } from '@lerem/core/api/fields';
-import { monthOf, weekdayOf, yearOf } from '@lerem/core/time/dates';
+import { addDays, monthOf, weekdayOf, yearOf } from '@lerem/core/time/dates';
 import { DAY, HOUR, MINUTE, toMs, type Instant } from '@lerem/core/time/units';
 import { dateInZone, timeInZone } from '@lerem/core/time/zones';
 import { isolate, joinInOrder } from './bidi';
@@ -74,9 +74,18 @@ export function createFormat(language: Language, timezone: string) {
     /** 7 Jan, 13:05 */
     dateTime,
 
-    /** The time alone if it was today, and with its date if not. */
-    recentTime: (instant: Instant, now: number) =>
-      dateOf(instant) === dateOf(now) ? time(instant) : dateTime(instant),
+    /** 13:05, 13:05 yesterday or 13:05 on 7 Jan, to follow "at" or "since". */
+    recentTime(instant: Instant, now: number, zone = timezone): string {
+      const date = dateOf(instant, zone);
+      const today = dateOf(now, zone);
+      const words = { time: time(instant, zone), date: dayMonth(date) };
+      if (date === today) {
+        return words.time;
+      }
+      return date === addDays(today, -1)
+        ? t('format.timeYesterday', words)
+        : t('format.timeOnDate', words);
+    },
 
     /** January 2027, from `YYYY-MM`. */
     month: (month: string) =>

@@ -54,6 +54,8 @@ journey(
     const phone = await company.open(null);
     await phone.type('6-digit code', await askForCode(company, phone, email));
     await phone.see('Your account is not set up by HR yet', email);
+    await phone.tap('Check again');
+    await phone.see('HR hasn’t added you yet.');
     await phone.expectAccessible();
 
     await company.hire({ email, enrolled: false });

@@ -35,6 +35,15 @@ export const ENTRANCE_VIEWS: View[] = [
   { name: 'code', phone: SIGNED_OUT, steps: [askForCode()] },
   { name: 'code-wrong', phone: SIGNED_OUT, steps: [askForCode('wrongly')] },
   { name: 'no-profile', phone: SIGNED_OUT, steps: [askForCode('rightly')] },
+  {
+    name: 'no-profile-still',
+    phone: SIGNED_OUT,
+    steps: [
+      askForCode('rightly'),
+      tap('noProfile.check'),
+      see('noProfile.stillMissing'),
+    ],
+  },
   { name: 'privacy', holder: newHire, steps: [] },
   { name: 'permissions', holder: newHire, steps: TO_PERMISSIONS },
   { name: 'enrollment', holder: newHire, steps: TO_ENROLLMENT },

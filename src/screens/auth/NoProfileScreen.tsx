@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
+import { FieldError } from '../../components/inputs/FieldError';
 import { Headline } from '../../components/text/Headline';
 import { useBusy } from '../../hooks/useBusy';
 import { useRightToLeft } from '../../hooks/useRightToLeft';
@@ -13,13 +15,17 @@ export function NoProfileScreen() {
   const toast = useToast();
   const session = useSession();
   const rightToLeft = useRightToLeft();
+  const [stillMissing, setStillMissing] = useState(false);
   const email = isolate(
     session.status === 'no_profile' ? session.email : '',
     rightToLeft,
   );
 
   const [check, busy] = useBusy(async () => {
+    setStillMissing(false);
     const failure = await session.checkProfile();
+    // A profile that was found has closed this screen by now.
+    setStillMissing(!failure);
     if (failure) {
       toast.failure(failure);
     }
@@ -31,6 +37,7 @@ export function NoProfileScreen() {
         title={t('errors.no_profile')}
         body={t('noProfile.body', { email })}
       />
+      {stillMissing && <FieldError message={t('noProfile.stillMissing')} />}
       <Button label={t('noProfile.check')} busy={busy} onPress={check} />
       <Button
         variant="outline"

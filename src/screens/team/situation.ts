@@ -23,13 +23,10 @@ export function wordSituation(
 ): string {
   const { situation, lateMinutes, point, siteName, timezone } = member;
   const site = format.isolate(siteName ?? '');
-  const at = (instant: string | null) => {
-    const isToday =
-      format.dateOf(instant ?? now, timezone) === format.dateOf(now, timezone);
-    return {
-      time: (isToday ? format.time : format.dateTime)(instant ?? now, timezone),
-    };
-  };
+  const at = (instant: string | null) => ({
+    time: format.recentTime(instant ?? now, now, timezone),
+  });
+
   switch (situation) {
     case 'no_punch':
     case 'due_later':
