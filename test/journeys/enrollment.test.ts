@@ -1,3 +1,4 @@
+import type { Route } from 'playwright-core';
 import { expect } from 'vitest';
 import { LANGUAGES } from '@lerem/core/api/fields';
 import { getMe } from '@lerem/core/api/me';
@@ -110,3 +111,22 @@ journey('an approved request allows one re-enrollment', async ({ company }) => {
   await phone.see('Needs your manager’s approval');
   expect(await shilan.call(getMe)).toMatchObject({ canReenroll: false });
 });
+
+journey(
+  'an enrollment that ends after its screen was left stays out of the way',
+  async ({ company }) => {
+    const phone = await company.open(await company.hire({ enrolled: false }));
+    const uploads: Route[] = [];
+    await phone.page.route(/face\/enroll/, route => uploads.push(route));
+    await phone.tap('Continue');
+    await phone.see(phone.t('permissions.intro'));
+    await phone.tap('Continue');
+    await phone.tap('Take photo');
+    await expect.poll(() => uploads.length).toBe(1);
+    await phone.tap('Not now');
+    await phone.tap('Payslips');
+
+    await uploads[0].continue();
+    await phone.see('Your face is enrolled.', 'No payslips yet');
+  },
+);

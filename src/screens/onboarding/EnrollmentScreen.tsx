@@ -26,7 +26,10 @@ export function EnrollmentScreen({ navigation }: ScreenProps<'Enrollment'>) {
   async function enroll() {
     if (!(await capture())) {
       toast.success(t('enrollment.done'));
-      toToday();
+      // On a slow network they may have moved on to another screen.
+      if (navigation.isFocused()) {
+        toToday();
+      }
     }
   }
 
