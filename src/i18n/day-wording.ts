@@ -2,12 +2,14 @@ import type { Calendar } from '@lerem/core/api/calendar';
 import type { Language } from '@lerem/core/api/fields';
 import type { Day, Segment } from '@lerem/core/attendance/model';
 import type { DayNote } from '@lerem/core/history/note';
+import { endsNextDay } from '@lerem/core/schedule/shifts';
+import { shiftsToWork } from '@lerem/core/schedule/turnout';
 import type { Format } from './format';
 import { i18n } from './i18n';
 
 export type DayWording = ReturnType<typeof createDayWording>;
 
-/** Words for what happened on a day, the same on screens and in a shared file. */
+/** Words for a day and its plan, the same on screens and in a shared file. */
 export function createDayWording(language: Language, format: Format) {
   const t = i18n.getFixedT(language);
 
@@ -35,12 +37,29 @@ export function createDayWording(language: Language, format: Format) {
       ...holidays.map(({ name }) => ({
         name: format.localName(name),
         kind: t('today.holiday'),
+        isHoliday: true,
       })),
       ...leave.map(({ typeName, halfDay }) => ({
         name: format.localName(typeName),
         kind: t(halfDay ? 'today.halfDayLeave' : 'today.onLeave'),
+        isHoliday: false,
       })),
     ],
+
+    /** Each site of one date, with the hours to work there. */
+    sites(plan: Calendar) {
+      const shifts = shiftsToWork(plan);
+      return [...new Set(shifts.map(shift => shift.siteName))].map(name => {
+        const there = shifts.filter(shift => shift.siteName === name);
+        return {
+          name: format.isolate(name),
+          hours: format.list(
+            there.map(shift => format.range(shift.startTime, shift.endTime)),
+          ),
+          overnight: there.some(endsNextDay),
+        };
+      });
+    },
 
     note(note: DayNote, timezone: string): string {
       switch (note.kind) {

@@ -10,8 +10,8 @@ import { Text } from '../../components/text/Text';
 import { useDayWording } from '../../hooks/useDayWording';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
-import { PlanCard } from '../today/PlanCard';
 import { NOTE_TONES } from './note-tones';
+import { PlanCard } from './PlanCard';
 import { PunchRow } from './PunchRow';
 import { Segments } from './Segments';
 

@@ -19,7 +19,7 @@ import { Text } from '../../components/text/Text';
 import { useDayWording } from '../../hooks/useDayWording';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import { Line } from '../today/Line';
+import { Line } from './Line';
 
 const LOOKS = {
   counted: { icon: CircleCheck, tone: 'good', note: null },

@@ -17,7 +17,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** One line of a card on Today. */
+/** One line of a day's plan or segments. */
 export function Line({ icon, tone, title, value, children }: Props) {
   const paddingStart = useIconSize(ICON_SIZE) + ICON_GAP;
   return (
