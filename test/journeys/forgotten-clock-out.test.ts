@@ -74,7 +74,7 @@ journey(
     await company.advance(24 * HOUR);
     await phone.tap('You clocked in at 08:00, more than 16 hours ago.');
 
-    await phone.see(phone.t('forgotten.noticeBody'));
+    await phone.see('In at 08:00 yesterday', phone.t('forgotten.noticeBody'));
     await phone.tap('Out');
     await phone.see('When did you leave?', 'I’m only leaving now');
     await phone.type('Note', 'My battery died');
@@ -91,3 +91,21 @@ journey(
     ]);
   },
 );
+
+journey('a typed note is not lost to a stray tap', async ({ company }) => {
+  const phone = await company.open(await company.hire());
+  await punch(phone, 'in');
+  await phone.tap('I forgot to clock out');
+  await phone.tap('Close');
+  await phone.seeNo('When did you leave?');
+
+  await phone.tap('I forgot to clock out');
+  await phone.type('Note', 'My battery died');
+  await phone.tap('Close');
+  await phone.tap('Keep editing');
+  expect(await phone.field('Note').inputValue()).toBe('My battery died');
+  await phone.tap('Close');
+  await phone.tap('Discard');
+  await phone.seeNo('When did you leave?');
+  await phone.see('On shift');
+});

@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { listRequests } from '@lerem/core/api/requests';
 import { MINUTE, SECOND } from '@lerem/core/time/units';
 import { ALLOWED } from '../../dev/browser/surroundings';
 import { near, SITES } from '../../dev/company/places';
@@ -115,6 +116,29 @@ journey(
     await phone.tap('Clock in');
     await phone.see('Your phone’s clock is wrong', 'It is off by 10 min.');
     expect(await storedPunches(company)).toEqual([]);
+  },
+);
+
+journey.for([10, 24 * 60])(
+  'a clock that is off by %i minutes does not date the punch that is asked for',
+  async (minutes, { company }) => {
+    const shilan = await company.hire();
+    const phone = await company.open(shilan, {
+      clockErrorMs: minutes * MINUTE,
+    });
+    await phone.tap('Clock in');
+    await phone.see('Your phone’s clock is wrong');
+    await phone.tap('Ask my manager to add this punch');
+    await phone.tap('Send for approval');
+    await phone.see('Request sent');
+    expect((await shilan.call(listRequests)).requests).toMatchObject([
+      {
+        forDate: '2027-03-07',
+        correction: {
+          add: [{ time: expect.stringMatching(/^2027-03-07T05:00/) }],
+        },
+      },
+    ]);
   },
 );
 

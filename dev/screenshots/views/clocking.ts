@@ -106,6 +106,16 @@ export const CLOCKING_VIEWS: View[] = [
   },
   { name: 'today-forgotten', holder: LOGINS.omar, steps: [] },
   { name: 'forgotten-sheet', holder: LOGINS.omar, steps: [tap('tabs.out')] },
+  {
+    name: 'forgotten-discard',
+    holder: LOGINS.omar,
+    steps: [
+      tap('tabs.out'),
+      phone => phone.type(phone.t('forgotten.note'), 'My battery died'),
+      tap('common.close'),
+      see('common.discardTitle'),
+    ],
+  },
   { name: 'sync-clear', steps: [openSync(0)] },
   {
     name: 'sync-waiting',

@@ -1,7 +1,8 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Sheet } from '../../components/sheets/Sheet';
-import { ProposalForm } from './ProposalForm';
+import { ProposalForm, type ProposalHandle } from './ProposalForm';
 
 interface Props {
   visible: boolean;
@@ -16,21 +17,28 @@ export function ForgottenClockOutSheet({
   onClockOutNow,
 }: Props) {
   const { t } = useTranslation();
+  const form = useRef<ProposalHandle>(null);
   return (
     <Sheet
       visible={visible}
-      onClose={onClose}
+      onClose={() => form.current?.leave()}
       title={t('forgotten.title')}
       body={t('forgotten.body')}
     >
-      <ProposalForm draft={{ kind: 'out' }} onSent={onClose} />
-      {onClockOutNow && (
-        <Button
-          variant="outline"
-          label={t('forgotten.leavingNow')}
-          onPress={onClockOutNow}
-        />
-      )}
+      <ProposalForm
+        ref={form}
+        draft={{ kind: 'out' }}
+        onLeft={onClose}
+        onSent={onClose}
+      >
+        {onClockOutNow && (
+          <Button
+            variant="outline"
+            label={t('forgotten.leavingNow')}
+            onPress={onClockOutNow}
+          />
+        )}
+      </ProposalForm>
     </Sheet>
   );
 }

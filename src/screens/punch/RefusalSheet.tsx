@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PunchKind } from '@lerem/core/attendance/model';
 import { toIso } from '@lerem/core/time/units';
@@ -7,6 +7,7 @@ import { Button } from '../../components/buttons/Button';
 import { TextButton } from '../../components/buttons/TextButton';
 import { Emblem } from '../../components/icons/Emblem';
 import { Sheet } from '../../components/sheets/Sheet';
+import { useAccount } from '../../hooks/useAccount';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import type { ProposalDraft } from '../../hooks/useProposalForm';
@@ -16,7 +17,7 @@ import { useTodayDate } from '../../hooks/useTodayDate';
 import type { ScreenProps } from '../../types/navigation';
 import type { PunchRefusal } from '../../types/punch';
 import { OutsideSiteDrawing } from './OutsideSiteDrawing';
-import { ProposalForm } from './ProposalForm';
+import { ProposalForm, type ProposalHandle } from './ProposalForm';
 import { explainRefusal, REFUSAL_LOOKS } from './refusals';
 
 interface Props {
@@ -32,10 +33,12 @@ export function RefusalSheet({ kind, refusal, canPropose, onRetry }: Props) {
   const format = useFormat();
   const navigation = useNavigation<ScreenProps<'Punch'>['navigation']>();
   const { clock, permissions } = useDevice();
-  const date = useTodayDate();
-  const workDate = useToday().data?.workDate ?? date;
+  const { serverClock } = useAccount();
+  const today = useTodayDate();
+  const workDate = useToday().data?.workDate ?? today;
   const [refusedAt] = useState(() => clock.now());
   const [draft, setDraft] = useState<ProposalDraft | null>(null);
+  const form = useRef<ProposalHandle>(null);
   const { icon, settings } = REFUSAL_LOOKS[refusal.reason];
   const title = t(`refusal.${refusal.reason}.title`);
   const body = explainRefusal(refusal, format);
@@ -46,9 +49,14 @@ export function RefusalSheet({ kind, refusal, canPropose, onRetry }: Props) {
       const refusedPunchId = 'punchId' in refusal ? refusal.punchId : undefined;
       return setDraft({ kind, at: refusedAt, refusedPunchId });
     }
+    const at =
+      refusal.reason === 'clock_wrong'
+        ? clock.now() - serverClock.errorMs()
+        : refusedAt;
+    const date = format.dateOf(at);
     navigation.replace('Correction', {
-      date: workDate,
-      add: { kind, time: toIso(refusedAt) },
+      date: date === today ? workDate : date,
+      add: { kind, time: toIso(at) },
     });
   }
 
@@ -58,11 +66,16 @@ export function RefusalSheet({ kind, refusal, canPropose, onRetry }: Props) {
     return (
       <Sheet
         visible
-        onClose={() => setDraft(null)}
+        onClose={() => form.current?.leave()}
         title={t(forgot ? 'forgotten.title' : `punchKind.${kind}`)}
         body={t(forgot ? 'forgotten.body' : 'proposal.body')}
       >
-        <ProposalForm draft={draft} onSent={navigation.goBack} />
+        <ProposalForm
+          ref={form}
+          draft={draft}
+          onLeft={() => setDraft(null)}
+          onSent={navigation.goBack}
+        />
       </Sheet>
     );
   }

@@ -38,6 +38,16 @@ export function createServerClock(clock: Clock, storage: KeyValueStore) {
       sighting.set(latest);
     },
 
+    /**
+     * How far ahead the phone's clock is by the server's latest answer. It is 0
+     * if the clock has run on or been set since: it may be right by now.
+     */
+    errorMs(): number {
+      const { serverTime = 0, aheadMs = 0 } = sighting.get() ?? {};
+      const movedMs = Math.abs(clock.now() - (serverTime + aheadMs));
+      return movedMs > CLOCK_TOLERANCE_MS ? 0 : aheadMs;
+    },
+
     /** What lets the server check the phone's clock at this moment. */
     evidence(): Evidence {
       const latest = sighting.get();

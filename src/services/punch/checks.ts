@@ -20,17 +20,8 @@ export function stateRefusal(
   return wrongClock(toMs(status.since ?? 0) - device.clock.now());
 }
 
-/**
- * Judges the phone's clock by the server's latest answer, unless the clock has
- * run on or been set since: it may be right by now.
- */
-export function clockRefusal({
-  serverClock,
-  device,
-}: Account): PunchRefusal | null {
-  const { serverTime = 0, aheadMs = 0 } = serverClock.latest() ?? {};
-  const movedMs = Math.abs(device.clock.now() - (serverTime + aheadMs));
-  return movedMs > CLOCK_TOLERANCE_MS ? null : wrongClock(Math.abs(aheadMs));
+export function clockRefusal({ serverClock }: Account): PunchRefusal | null {
+  return wrongClock(Math.abs(serverClock.errorMs()));
 }
 
 function wrongClock(offMs: number): PunchRefusal | null {
