@@ -42,58 +42,68 @@ export async function oldRequests(
   demo: Demo,
   { annual, sick }: LeaveTypeIds,
 ): Promise<Happening[]> {
-  const { ask, askLeave, day, days, morningOf } = await deskOf(
-    demo,
-    LOGINS.shilan,
-  );
+  const shilan = await deskOf(demo, LOGINS.shilan);
   const karwan = await deskOf(demo, LOGINS.karwan);
   const nazdar = await deskOf(demo, ON_LEAVE);
   const today = todayOf(demo);
 
   return [
-    askLeave(
-      { leaveTypeId: annual, ...days(-22, -21), reason: 'A trip to Rawanduz' },
+    shilan.askLeave(
       {
-        at: morningOf(-30),
+        leaveTypeId: annual,
+        ...shilan.days(-22, -21),
+        reason: 'A trip to Rawanduz',
+      },
+      {
+        at: shilan.morningOf(-30),
         status: 'rejected',
         comment: 'That is stocktaking week. Could you take the week after?',
       },
     ),
-    askLeave(
-      { leaveTypeId: annual, ...days(-16, -15), reason: 'A trip to Rawanduz' },
-      { at: morningOf(-28), status: 'approved', comment: 'Enjoy it.' },
-    ),
-    askLeave(
-      { leaveTypeId: annual, ...days(3) },
-      { at: morningOf(-12), status: 'cancelled' },
-    ),
-    askLeave(
-      { leaveTypeId: sick, ...days(-9), halfDay: true, reason: 'Dentist' },
+    shilan.askLeave(
       {
-        at: morningOf(-10),
+        leaveTypeId: annual,
+        ...shilan.days(-16, -15),
+        reason: 'A trip to Rawanduz',
+      },
+      { at: shilan.morningOf(-28), status: 'approved', comment: 'Enjoy it.' },
+    ),
+    shilan.askLeave(
+      { leaveTypeId: annual, ...shilan.days(3) },
+      { at: shilan.morningOf(-12), status: 'cancelled' },
+    ),
+    shilan.askLeave(
+      {
+        leaveTypeId: sick,
+        ...shilan.days(-9),
+        halfDay: true,
+        reason: 'Dentist',
+      },
+      {
+        at: shilan.morningOf(-10),
         status: 'approved',
         photo: await paperPhoto('Citadel Dental Clinic', [
           'Appointment card',
           LOGINS.shilan.name,
-          `${day(-9)} at 14:00`,
+          `${shilan.day(-9)} at 14:00`,
         ]),
       },
     ),
-    ask(
+    shilan.ask(
       {
         type: 'equipment',
         title: 'A second monitor',
         details: 'For comparing stock sheets.',
       },
       {
-        at: morningOf(-25),
+        at: shilan.morningOf(-25),
         status: 'rejected',
         comment: 'The budget is spent. Ask me again next quarter.',
       },
     ),
-    ask(
+    shilan.ask(
       { type: 'other', title: 'A parking space' },
-      { at: morningOf(-18), status: 'cancelled' },
+      { at: shilan.morningOf(-18), status: 'cancelled' },
     ),
     karwan.askLeave(
       { leaveTypeId: annual, ...karwan.days(8, 9) },
@@ -115,41 +125,42 @@ export async function recentRequests(
   demo: Demo,
   { annual, sick }: LeaveTypeIds,
 ): Promise<Happening[]> {
-  const { ask, askLeave, day, days, morningOf } = await deskOf(
-    demo,
-    LOGINS.shilan,
-  );
+  const shilan = await deskOf(demo, LOGINS.shilan);
   const lana = await deskOf(demo, LOGINS.lana);
   const omar = await deskOf(demo, LOGINS.omar);
 
   return [
-    ask(
+    shilan.ask(
       {
         type: 'document',
         title: 'Employment letter',
         details: 'In English, for a visa application.',
       },
       {
-        at: morningOf(-3),
+        at: shilan.morningOf(-3),
         status: 'approved',
         comment: 'It is ready at the front desk.',
       },
     ),
-    askLeave(
-      { leaveTypeId: annual, ...days(7, 9), reason: 'My sister’s wedding' },
-      { at: morningOf(-2) },
+    shilan.askLeave(
+      {
+        leaveTypeId: annual,
+        ...shilan.days(7, 9),
+        reason: 'My sister’s wedding',
+      },
+      { at: shilan.morningOf(-2) },
     ),
-    ask(
+    shilan.ask(
       {
         type: 'expense',
         title: 'Taxi to the customs office',
         details: '12,000 IQD, there and back.',
-        forDate: day(-2),
+        forDate: shilan.day(-2),
       },
       {
-        at: morningOf(-1),
+        at: shilan.morningOf(-1),
         photo: await paperPhoto('Citadel Taxi', [
-          day(-2),
+          shilan.day(-2),
           'Two journeys',
           'Total 12,000 IQD',
           'Paid in cash',
