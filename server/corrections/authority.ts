@@ -1,3 +1,4 @@
+import type { GeneralRequest } from '@lerem/core/api/requests';
 import { isWithHr } from '@lerem/core/history/findings';
 import type { Stores } from '../database/database';
 import { ApiError } from '../http/api-error';
@@ -9,12 +10,33 @@ export async function checkManagerMayApprove(
   employeeId: string,
   requested: RequestedCorrection,
 ): Promise<void> {
-  const { before } = await daysAlteredBy(stores, employeeId, requested);
-  const rulings = await stores.requests.decidedByHr(employeeId);
-  if (before.some(day => isWithHr(day, rulings))) {
+  if (await needsHr(stores, employeeId, requested)) {
     throw new ApiError(
       'correction_with_hr',
       'HR is reviewing that day or has ruled on it, so only HR can approve this.',
     );
   }
+}
+
+/** Names HR in the manager's place, on a pending correction that only HR can approve. */
+export async function namingHr(
+  stores: Stores,
+  request: GeneralRequest,
+): Promise<GeneralRequest> {
+  const { id: requestId, employeeId, status, correction } = request;
+  return status === 'pending' &&
+    correction &&
+    (await needsHr(stores, employeeId, { requestId, correction }))
+    ? { ...request, deciderName: null }
+    : request;
+}
+
+async function needsHr(
+  stores: Stores,
+  employeeId: string,
+  requested: RequestedCorrection,
+): Promise<boolean> {
+  const { before } = await daysAlteredBy(stores, employeeId, requested);
+  const rulings = await stores.requests.decidedByHr(employeeId);
+  return before.some(day => isWithHr(day, rulings));
 }

@@ -7,6 +7,7 @@ import {
 } from '@lerem/core/api/requests';
 import type { FastifyInstance } from 'fastify';
 import { namingDecider, shownTo } from '../approvals/authority';
+import { namingHr } from '../corrections/authority';
 import type { Deps } from '../deps';
 import { PAGE_LIMIT, pageOf } from '../http/page';
 import { route } from '../http/route';
@@ -32,18 +33,26 @@ export function requestRoutes(
     const { rows, nextCursor } = pageOf(
       await db.requests.listOf(employee.id, query.cursor, PAGE_LIMIT),
     );
-    return { requests: await namingDecider(db, rows), nextCursor };
+    const requests = [];
+    for (const request of await namingDecider(db, rows)) {
+      requests.push(await namingHr(db, request));
+    }
+    return { requests, nextCursor };
   });
 
   route(app, getRequest, async ({ employee, params }) =>
-    shownTo(db, employee, await db.requests.byId(params.id)),
+    namingHr(
+      db,
+      await shownTo(db, employee, await db.requests.byId(params.id)),
+    ),
   );
 
-  route(app, createRequest, ({ employee, body }) => {
+  route(app, createRequest, async ({ employee, body }) => {
     countRequest(employee.id, now(), 1 + (body.correction?.add.length ?? 0));
-    return db.forEmployee(employee.id, stores =>
+    const request = await db.forEmployee(employee.id, stores =>
       submitRequest(stores, employee, body, now()),
     );
+    return namingHr(db, request);
   });
 
   route(app, decideRequest, async ({ employee, params, body }) => {

@@ -5,6 +5,7 @@ import {
   cancelRequest,
   createRequest,
   decideRequest,
+  getRequest,
   listRequests,
 } from '@lerem/core/api/requests';
 import { getTeamLocations } from '@lerem/core/api/team';
@@ -285,13 +286,22 @@ describeContract('corrections', world => {
     ])(
       'keeps a manager from approving one that %s a held punch, until HR accepts it',
       async (_, change) => {
-        const { me, id, correct, approve, days } = await workedMorning(MOCKED);
+        const { me, manager, id, correct, approve, days } =
+          await workedMorning(MOCKED);
         const request = await correct(change(id));
+        const deciders = async () =>
+          [
+            await me.call(getRequest, about(request)),
+            ...(await me.call(listRequests)).requests,
+          ].map(({ deciderName }) => deciderName);
 
+        expect(request.deciderName).toBeNull();
+        expect(await deciders()).toEqual([null, null]);
         expect((await approve(request)).code).toBe('correction_with_hr');
         expect(await days()).toMatchObject([{ segments: [{ held: true }] }]);
 
         await review(me.id, id, 'accepted');
+        expect(await deciders()).toEqual([manager.name, manager.name]);
         expect((await approve(request)).status).toBe(200);
       },
     );

@@ -23,7 +23,9 @@ export function Timeline({ request }: { request: Decidable }) {
   const { status, deciderName, createdAt, decidedAt, comment } = request;
   const name = deciderName ? format.isolate(deciderName) : t('timeline.hr');
   const waitsForReader =
-    status === 'pending' && request.employeeId !== profile.id;
+    status === 'pending' &&
+    request.employeeId !== profile.id &&
+    deciderName !== null;
 
   return (
     <Card>
