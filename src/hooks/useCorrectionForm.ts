@@ -22,6 +22,7 @@ import {
 import { MINUTE, toIso } from '@lerem/core/time/units';
 import { timeInZone } from '@lerem/core/time/zones';
 import { requestsApi } from '../redux/endpoints/requests';
+import { useAccount } from './useAccount';
 import type { DayToCorrect } from './useDayToCorrect';
 import { useNow } from './useNow';
 import { outcomeOf } from './useRemote';
@@ -41,7 +42,8 @@ export function useCorrectionForm({
   const { t } = useTranslation();
   const toast = useToast();
   const sync = useSync();
-  const now = useNow(MINUTE);
+  // A phone whose clock is wrong is sent here to ask for its punch.
+  const now = useNow(MINUTE) - useAccount().serverClock.errorMs();
   const [initial] = useState(suggestion);
   const [draft, setDraft] = useState(initial);
   const { control, formState, handleSubmit } = useForm({

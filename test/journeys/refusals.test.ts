@@ -119,7 +119,7 @@ journey(
   },
 );
 
-journey.for([10, 24 * 60])(
+journey.for([-10, 10, 24 * 60])(
   'a clock that is off by %i minutes does not date the punch that is asked for',
   async (minutes, { company }) => {
     const shilan = await company.hire();
