@@ -33,11 +33,7 @@ export function requestRoutes(
     const { rows, nextCursor } = pageOf(
       await db.requests.listOf(employee.id, query.cursor, PAGE_LIMIT),
     );
-    const requests = [];
-    for (const request of await namingDecider(db, rows)) {
-      requests.push(await namingHr(db, request));
-    }
-    return { requests, nextCursor };
+    return { requests: await namingDecider(db, rows), nextCursor };
   });
 
   route(app, getRequest, async ({ employee, params }) =>

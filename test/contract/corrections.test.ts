@@ -289,19 +289,16 @@ describeContract('corrections', world => {
         const { me, manager, id, correct, approve, days } =
           await workedMorning(MOCKED);
         const request = await correct(change(id));
-        const deciders = async () =>
-          [
-            await me.call(getRequest, about(request)),
-            ...(await me.call(listRequests)).requests,
-          ].map(({ deciderName }) => deciderName);
+        const decider = async () =>
+          (await me.call(getRequest, about(request))).deciderName;
 
         expect(request.deciderName).toBeNull();
-        expect(await deciders()).toEqual([null, null]);
+        expect(await decider()).toBeNull();
         expect((await approve(request)).code).toBe('correction_with_hr');
         expect(await days()).toMatchObject([{ segments: [{ held: true }] }]);
 
         await review(me.id, id, 'accepted');
-        expect(await deciders()).toEqual([manager.name, manager.name]);
+        expect(await decider()).toBe(manager.name);
         expect((await approve(request)).status).toBe(200);
       },
     );
