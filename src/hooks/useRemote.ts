@@ -37,8 +37,8 @@ export function useRemote<T>(query: QueryResult<T>): Remote<T> {
   const offline = !online || isUnreached(failure);
 
   return useMemo(
-    () => ({ data, loading, refreshing, failure, offline, updatedAt, refresh }),
-    [data, loading, refreshing, failure, offline, updatedAt, refresh],
+    () => ({ data, refreshing, failure, offline, updatedAt, refresh }),
+    [data, refreshing, failure, offline, updatedAt, refresh],
   );
 }
 

@@ -4,8 +4,6 @@ import type { Failure } from './failure';
 export interface Remote<T> {
   /** The latest answer, or the copy kept on the phone. */
   data: T | undefined;
-  /** There is nothing to show yet, and no failure. */
-  loading: boolean;
   /** A `refresh()` is under way. */
   refreshing: boolean;
   /** Why the latest fetch failed. There may still be older `data`. */
