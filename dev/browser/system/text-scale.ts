@@ -24,6 +24,7 @@ export function followTextScale() {
 
   Dimensions.addEventListener('change', ({ window }) => {
     window.fontScale = scale();
+    requestAnimationFrame(limitTexts);
   });
   surroundings.watch('textScale', apply);
   apply();
