@@ -1,8 +1,8 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/buttons/Button';
 import { Sheet } from '../../components/sheets/Sheet';
-import { ProposalForm, type ProposalHandle } from './ProposalForm';
+import { ProposalForm } from './ProposalForm';
+import { useNoteGuard } from './useNoteGuard';
 
 interface Props {
   visible: boolean;
@@ -17,20 +17,15 @@ export function ForgottenClockOutSheet({
   onClockOutNow,
 }: Props) {
   const { t } = useTranslation();
-  const form = useRef<ProposalHandle>(null);
+  const guard = useNoteGuard(onClose);
   return (
     <Sheet
       visible={visible}
-      onClose={() => form.current?.leave()}
       title={t('forgotten.title')}
       body={t('forgotten.body')}
+      {...guard.sheet}
     >
-      <ProposalForm
-        ref={form}
-        draft={{ kind: 'out' }}
-        onLeft={onClose}
-        onSent={onClose}
-      >
+      <ProposalForm draft={{ kind: 'out' }} guard={guard} onSent={onClose}>
         {onClockOutNow && (
           <Button
             variant="outline"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PunchKind } from '@lerem/core/attendance/model';
 import { toIso } from '@lerem/core/time/units';
@@ -17,8 +17,9 @@ import { useTodayDate } from '../../hooks/useTodayDate';
 import type { ScreenProps } from '../../types/navigation';
 import type { PunchRefusal } from '../../types/punch';
 import { OutsideSiteDrawing } from './OutsideSiteDrawing';
-import { ProposalForm, type ProposalHandle } from './ProposalForm';
+import { ProposalForm } from './ProposalForm';
 import { explainRefusal, REFUSAL_LOOKS } from './refusals';
+import { useNoteGuard } from './useNoteGuard';
 
 interface Props {
   kind: PunchKind;
@@ -38,7 +39,7 @@ export function RefusalSheet({ kind, refusal, canPropose, onRetry }: Props) {
   const workDate = useToday().data?.workDate ?? today;
   const [refusedAt] = useState(() => clock.now());
   const [draft, setDraft] = useState<ProposalDraft | null>(null);
-  const form = useRef<ProposalHandle>(null);
+  const guard = useNoteGuard(() => setDraft(null));
   const { icon, settings } = REFUSAL_LOOKS[refusal.reason];
   const title = t(`refusal.${refusal.reason}.title`);
   const body = explainRefusal(refusal, format);
@@ -66,16 +67,11 @@ export function RefusalSheet({ kind, refusal, canPropose, onRetry }: Props) {
     return (
       <Sheet
         visible
-        onClose={() => form.current?.leave()}
         title={t(forgot ? 'forgotten.title' : `punchKind.${kind}`)}
         body={t(forgot ? 'forgotten.body' : 'proposal.body')}
+        {...guard.sheet}
       >
-        <ProposalForm
-          ref={form}
-          draft={draft}
-          onLeft={() => setDraft(null)}
-          onSent={navigation.goBack}
-        />
+        <ProposalForm draft={draft} guard={guard} onSent={navigation.goBack} />
       </Sheet>
     );
   }
@@ -94,7 +90,11 @@ export function RefusalSheet({ kind, refusal, canPropose, onRetry }: Props) {
       }
     >
       {refusal.reason === 'wrong_state' || refusal.reason === 'not_enrolled' ? (
-        <Button label={t('common.done')} onPress={navigation.goBack} />
+        <Button
+          variant="outline"
+          label={t('common.close')}
+          onPress={navigation.goBack}
+        />
       ) : (
         <>
           {settings && (
