@@ -1,7 +1,8 @@
+import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../components/buttons/Touchable';
-import { Mark } from '../components/icons/Mark';
+import { Icon } from '../components/icons/Icon';
 import { Text } from '../components/text/Text';
 import { useRightToLeft } from '../hooks/useRightToLeft';
 import { useStartPunch } from '../hooks/useStartPunch';
@@ -21,11 +22,12 @@ export function RoundPunchButton() {
   if (!today) {
     return (
       <View style={[styles.disc, { backgroundColor: colors.card }]}>
-        <Mark size={28} />
+        <Icon icon={Clock} tone="muted" size={28} maxScale={1} />
       </View>
     );
   }
   const kind = today.status.state === 'off' ? 'in' : 'out';
+  const ink = kind === 'in' ? 'onFill' : 'background';
   return (
     <>
       <Touchable
@@ -34,17 +36,16 @@ export function RoundPunchButton() {
         style={[
           styles.disc,
           {
-            backgroundColor:
-              kind === 'in' ? colors.primary : colors.neutralFill,
+            backgroundColor: kind === 'in' ? colors.primary : colors.text,
             boxShadow: `0 0 0 4px ${colors.background}`,
           },
         ]}
       >
-        <View style={[styles.ring, { borderColor: colors.onFill }]} />
+        <View style={[styles.ring, { borderColor: colors[ink] }]} />
         <Text
           variant={rightToLeft ? 'caption' : 'heading'}
           weight="bold"
-          tone="onFill"
+          tone={ink}
           maxFontSizeMultiplier={1}
         >
           {t(`tabs.${kind}`)}

@@ -6,7 +6,7 @@ const TEXT_ON = [
     ['text', 'muted', 'good', 'waiting', 'bad'],
     ['background', 'card', 'sheet', 'input', 'tabBar'],
   ],
-  [['onFill'], ['primary', 'notification', 'neutralFill']],
+  [['onFill'], ['primary', 'notification']],
 ];
 
 function luminance(hex: string): number {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BoardMember, LocatedMember } from '@lerem/core/api/team';
-import { isOutOfPlace } from '@lerem/core/team/attention';
+import { isOutOfPlace, isWorrying } from '@lerem/core/team/attention';
 import { HOUR, MINUTE, toMs } from '@lerem/core/time/units';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
@@ -28,10 +28,7 @@ export function MapCard({ members, located, sites, now, onPinPress }: Props) {
   const format = useFormat();
   const rightToLeft = useRightToLeft();
   const firstNames = located.map(({ name }) => firstNameOf(name));
-  const listed = new Set(members.map(member => member.employeeId));
-  const outOfPlace = new Set(
-    members.filter(isOutOfPlace).map(member => member.employeeId),
-  );
+  const listed = new Map(members.map(member => [member.employeeId, member]));
 
   function shortName(name: string): string {
     const first = firstNameOf(name);
@@ -52,12 +49,12 @@ export function MapCard({ members, located, sites, now, onPinPress }: Props) {
 
   const pins = located.flatMap(
     ({ employeeId, name, state, point }): MapPin[] => {
-      if (!point || !listed.has(employeeId)) {
+      const member = listed.get(employeeId);
+      if (!point || !member) {
         return [];
       }
       const onBreak = state === 'on_break';
-      const onTop = outOfPlace.has(employeeId);
-      const workTone = onTop ? 'waiting' : 'good';
+      const workTone = isWorrying(member) ? 'waiting' : 'good';
       return [
         {
           id: employeeId,
@@ -72,7 +69,7 @@ export function MapCard({ members, located, sites, now, onPinPress }: Props) {
             rightToLeft,
           ),
           color: fillOf(onBreak ? 'muted' : workTone),
-          onTop,
+          onTop: isOutOfPlace(member),
         },
       ];
     },
