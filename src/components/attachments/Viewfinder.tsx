@@ -10,6 +10,7 @@ import { CARD_RADIUS } from '../../themes/metrics';
 import type { CameraHandle } from '../../types/device';
 import { Button } from '../buttons/Button';
 import { Notice } from '../feedback/Notice';
+import { useLargeText } from '../text/useLargeText';
 
 interface Props {
   onCapture(camera: CameraHandle): Promise<void>;
@@ -20,7 +21,8 @@ export function Viewfinder({ onCapture }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { Camera } = useDevice();
-  const { height } = useWindowDimensions();
+  // The shutter must stay in view.
+  const height = useWindowDimensions().height / (useLargeText() ? 3 : 2);
   const { camera, ready, refused, busy, failure, ...actions } =
     useBackCamera(onCapture);
 
@@ -49,12 +51,7 @@ export function Viewfinder({ onCapture }: Props) {
   }
   return (
     <>
-      <View
-        style={[
-          styles.frame,
-          { height: height / 2, backgroundColor: colors.raised },
-        ]}
-      >
+      <View style={[styles.frame, { height, backgroundColor: colors.raised }]}>
         {camera && <Camera {...camera} />}
       </View>
       <Button

@@ -10,6 +10,7 @@ interface Props {
   disabled?: boolean;
   /** It reads as the last line of the words above it, and takes no more room. */
   inline?: boolean;
+  maxScale?: number;
 }
 
 /** A quiet action, in words alone. */
@@ -19,6 +20,7 @@ export function TextButton({
   tone = 'good',
   disabled,
   inline,
+  maxScale = 2,
 }: Props) {
   return (
     <Touchable
@@ -26,7 +28,13 @@ export function TextButton({
       disabled={disabled}
       style={[styles.button, inline && styles.inline]}
     >
-      <Text variant="small" weight="bold" tone={tone} centered={!inline}>
+      <Text
+        variant="small"
+        weight="bold"
+        tone={tone}
+        centered={!inline}
+        maxFontSizeMultiplier={maxScale}
+      >
         {label}
       </Text>
     </Touchable>

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderEndWidth: 1,
   },
-  stack: { gap: 6 },
+  stack: { gap: 6, paddingStart: 19 },
   dateAbove: {
     flexDirection: 'row',
     alignItems: 'center',

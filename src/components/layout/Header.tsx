@@ -47,12 +47,7 @@ export function Header({
         ]}
       >
         {typeof title === 'string' ? (
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
+          <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
         ) : (

@@ -19,8 +19,8 @@ export function RemotePage<Data>({ remote, header, children }: Props<Data>) {
   const stale = isStale(remote);
   return (
     <Page refreshControl={usePullToRefresh(remote)}>
-      {loaded && stale && <LastUpdated remote={remote} />}
       {header}
+      {loaded && stale && <LastUpdated remote={remote} />}
       {loaded ? children(data) : <Unloaded remote={remote} />}
       {loaded && !stale && <LastUpdated remote={remote} />}
     </Page>

@@ -1,7 +1,7 @@
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Decidable } from '@lerem/core/api/decisions';
 import { useFormat } from '../../hooks/useFormat';
 import { useProfile } from '../../hooks/useProfile';
@@ -71,9 +71,11 @@ interface StepProps {
 function Step({ icon, tone, title, time, continued, children }: StepProps) {
   const format = useFormat();
   const { colors } = useTheme();
+  // Level with the title's first line, however large that is.
+  const top = 11 * (Math.min(useWindowDimensions().fontScale, 2) - 1);
   return (
     <View role="listitem" style={styles.step}>
-      <View style={styles.rail}>
+      <View style={[styles.rail, { top }]}>
         <View style={[styles.dot, { borderColor: colors[tone] }]}>
           <Icon icon={icon} tone={tone} size={14} maxScale={1} />
         </View>

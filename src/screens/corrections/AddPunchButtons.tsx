@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Calendar } from '@lerem/core/api/calendar';
-import { punchKind, type PunchKind } from '@lerem/core/attendance/model';
+import type { PunchKind } from '@lerem/core/attendance/model';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { Touchable } from '../../components/buttons/Touchable';
 import { Icon } from '../../components/icons/Icon';
@@ -11,6 +11,12 @@ import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
 import { useDevice } from '../../hooks/useRuntime';
 import { useTheme } from '../../hooks/useTheme';
+import { GAP } from '../../themes/metrics';
+
+const PAIRS = [
+  ['in', 'out'],
+  ['break_start', 'break_end'],
+] as const;
 
 interface Props {
   plan: Calendar;
@@ -28,21 +34,25 @@ export function AddPunchButtons({ plan, onAdd }: Props) {
     adding === 'out' ? plan.shifts.at(-1)?.endTime : plan.shifts[0]?.startTime;
   return (
     <View style={styles.buttons}>
-      <ButtonRow>
-        {punchKind.options.map(kind => (
-          <Touchable
-            key={kind}
-            aria-label={t('correction.add', { punch: t(`punchKind.${kind}`) })}
-            onPress={() => setAdding(kind)}
-            style={[styles.button, { backgroundColor: colors.input }]}
-          >
-            <Icon icon={Plus} tone="good" size={16} />
-            <Text variant="small" weight="medium" style={styles.label}>
-              {t(`punchKind.${kind}`)}
-            </Text>
-          </Touchable>
-        ))}
-      </ButtonRow>
+      {PAIRS.map(pair => (
+        <ButtonRow key={pair[0]}>
+          {pair.map(kind => (
+            <Touchable
+              key={kind}
+              aria-label={t('correction.add', {
+                punch: t(`punchKind.${kind}`),
+              })}
+              onPress={() => setAdding(kind)}
+              style={[styles.button, { backgroundColor: colors.input }]}
+            >
+              <Icon icon={Plus} tone="good" size={16} />
+              <Text variant="small" weight="medium" style={styles.label}>
+                {t(`punchKind.${kind}`)}
+              </Text>
+            </Touchable>
+          ))}
+        </ButtonRow>
+      ))}
       {adding && (
         <DatePicker
           mode="time"
@@ -65,7 +75,7 @@ export function AddPunchButtons({ plan, onAdd }: Props) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { marginTop: 4 },
+  buttons: { marginTop: 4, gap: GAP },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

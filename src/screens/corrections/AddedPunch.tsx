@@ -11,13 +11,13 @@ import { FieldError } from '../../components/inputs/FieldError';
 import { TimeField } from '../../components/inputs/TimeField';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useRightToLeft } from '../../hooks/useRightToLeft';
 import { useTheme } from '../../hooks/useTheme';
 import { useTodayDate } from '../../hooks/useTodayDate';
 import { CARD_RADIUS, GAP } from '../../themes/metrics';
 import { PUNCH_ICONS } from '../history/punch-icons';
 
 const TIME_WIDTH = 128;
-const DATE_WIDTH = 180;
 
 interface Props {
   kind: PunchKind;
@@ -40,6 +40,8 @@ export function AddedPunch({
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const format = useFormat();
+  // Arabic and Sorani have no short names for the weekdays.
+  const dateWidth = useRightToLeft() ? 240 : 180;
   const nextDayHasBegun = day.date < useTodayDate();
   const name = t(`punchKind.${kind}`);
   return (
@@ -72,7 +74,7 @@ export function AddedPunch({
           />
         </View>
         {nextDayHasBegun && instant !== null && (
-          <View style={[styles.field, { flexBasis: DATE_WIDTH * fontScale }]}>
+          <View style={[styles.field, { flexBasis: dateWidth * fontScale }]}>
             <DateField
               label={t('forgotten.date')}
               value={format.dateOf(instant, day.timezone)}

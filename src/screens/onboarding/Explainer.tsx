@@ -3,6 +3,7 @@ import { Page } from '../../components/layout/Page';
 import { Row, type RowProps } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { Text } from '../../components/text/Text';
+import { useLargeText } from '../../components/text/useLargeText';
 
 interface Props {
   intro: string;
@@ -10,12 +11,18 @@ interface Props {
 }
 
 export function Explainer({ intro, points }: Props) {
+  const largeText = useLargeText();
   return (
     <Page>
       <Text style={styles.intro}>{intro}</Text>
       <RowGroup>
-        {points.map(point => (
-          <Row key={point.title} iconTone="good" {...point} />
+        {points.map(({ icon, ...words }) => (
+          <Row
+            key={words.title}
+            icon={largeText ? undefined : icon}
+            iconTone="good"
+            {...words}
+          />
         ))}
       </RowGroup>
     </Page>

@@ -16,10 +16,8 @@ const LABEL = {
 
 /** The fence, the employee and the gap between them. It is not to scale. */
 export function OutsideSiteDrawing({
-  siteName,
   metresOutside,
 }: {
-  siteName: string;
   metresOutside: number;
 }) {
   const { t } = useTranslation();
@@ -76,8 +74,8 @@ export function OutsideSiteDrawing({
         </View>
       </View>
       <View style={styles.names}>
-        <Text {...LABEL} tone="muted" numberOfLines={2} style={styles.siteName}>
-          {format.isolate(siteName)}
+        <Text {...LABEL} tone="muted" style={styles.site}>
+          {t('punch.site')}
         </Text>
         <Text {...LABEL} tone="muted" style={styles.you}>
           {t('refusal.you')}
@@ -109,6 +107,6 @@ const styles = StyleSheet.create({
   halo: { width: HALO },
   person: { width: 14 },
   names: { flexDirection: 'row', justifyContent: 'space-between' },
-  siteName: { width: FENCE },
+  site: { width: FENCE },
   you: { minWidth: HALO },
 });

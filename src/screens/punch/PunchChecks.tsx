@@ -4,7 +4,7 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card } from '../../components/cards/Card';
-import { Icon, type Glyph } from '../../components/icons/Icon';
+import { Icon, useIconSize, type Glyph } from '../../components/icons/Icon';
 import { Text } from '../../components/text/Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
@@ -17,6 +17,8 @@ type Underway = Exclude<PunchState, { step: 'done' | 'refused' }>;
 export function PunchChecks({ state }: { state: Underway }) {
   const { t } = useTranslation();
   const checking = state.step === 'checking';
+  const next =
+    state.step === 'locating' ? 'punch.siteWaiting' : 'punch.takePhotoToFinish';
   useAnnouncement(
     state.step === 'ready' ? t('punch.takePhotoToFinish') : undefined,
   );
@@ -30,7 +32,7 @@ export function PunchChecks({ state }: { state: Underway }) {
       <Check
         icon={checking ? null : ScanFace}
         title={t('punch.faceCheck')}
-        detail={t(checking ? 'punch.checking' : 'punch.takePhotoToFinish')}
+        detail={t(checking ? 'punch.checking' : next)}
       />
     </Card>
   );
@@ -97,12 +99,13 @@ interface CheckProps {
 
 function Check({ icon, title, detail }: CheckProps) {
   const { colors } = useTheme();
+  const width = useIconSize(20);
   return (
     <View style={styles.check}>
       {icon ? (
         <Icon icon={icon} tone={icon === CircleCheck ? 'good' : 'text'} />
       ) : (
-        <ActivityIndicator aria-hidden color={colors.good} />
+        <ActivityIndicator aria-hidden color={colors.good} style={{ width }} />
       )}
       <View style={styles.words}>
         <Text variant="label">{title}</Text>

@@ -11,6 +11,7 @@ import { Row } from '../../components/rows/Row';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { Headline } from '../../components/text/Headline';
 import { Text } from '../../components/text/Text';
+import { useLargeText } from '../../components/text/useLargeText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormat } from '../../hooks/useFormat';
 import { TIGHT_TEXT_SCALE } from '../../themes/metrics';
@@ -25,6 +26,7 @@ export function PunchConfirmation({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const largeText = useLargeText();
   const pending = punch.faceStatus === 'pending';
   const title = t(`punch.done.${punch.kind}`);
   const time = format.time(punch.deviceTime);
@@ -33,7 +35,9 @@ export function PunchConfirmation({
   useAnnouncement(format.list([title, time, site, verdict]));
   return (
     <Appear motion="fade" style={styles.confirmation}>
-      <Emblem icon={Check} tone={pending ? 'waiting' : 'good'} />
+      {!largeText && (
+        <Emblem icon={Check} tone={pending ? 'waiting' : 'good'} />
+      )}
       <View>
         <Headline title={title} />
         <Text variant="hero" centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>

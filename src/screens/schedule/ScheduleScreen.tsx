@@ -38,6 +38,7 @@ export function ScheduleScreen() {
           <View style={styles.action}>
             <TextButton
               label={t('schedule.thisWeek')}
+              maxScale={1.4}
               onPress={() => setWeeksAhead(0)}
             />
           </View>
