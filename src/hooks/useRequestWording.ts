@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Approval } from '@lerem/core/api/approvals';
 import { yearOf } from '@lerem/core/time/dates';
+import { resources } from '../i18n/resources';
 import { useFormat } from './useFormat';
 import { useTodayDate } from './useTodayDate';
 
@@ -28,11 +29,17 @@ export function useRequestWording(request: Approval) {
       detail: dates(request.startDate, request.endDate),
     };
   }
-  return {
-    title: format.isolate(request.title),
-    detail: format.list([
-      t(`requestType.${request.type}`),
-      dates(request.forDate ?? format.dateOf(request.createdAt)),
-    ]),
-  };
+  const type = t(`requestType.${request.type}`);
+  const date = dates(request.forDate ?? format.dateOf(request.createdAt));
+  // A form may fill the title in with the type's name, in the sender's language.
+  const repeatsType = Object.values(resources).some(
+    ({ translation }) =>
+      translation.requestType[request.type] === request.title,
+  );
+  return repeatsType
+    ? { title: type, detail: date }
+    : {
+        title: format.isolate(request.title),
+        detail: format.list([type, date]),
+      };
 }

@@ -40,7 +40,11 @@ test('a past day keeps the zone that it was worked in', () => {
 
 test('months have their Iraqi names', () => {
   expect([en, ar, ckb].map(format => format.weekdayDate('2027-01-07'))).toEqual(
-    ['Thu 7 Jan', 'الخميس، 7 كانون الثاني', 'پێنجشەممە، 7ی کانوونی دووەم'],
+    [
+      'Thu 7\u00a0Jan',
+      'الخميس، 7\u00a0كانون الثاني',
+      'پێنجشەممە، 7ی\u00a0کانوونی دووەم',
+    ],
   );
   expect([en, ar].map(format => format.month('2027-09'))).toEqual([
     'September 2027',
@@ -62,10 +66,10 @@ test('a name in the other direction keeps its own order', () => {
 });
 
 test.each([
-  ['2027-01-17', '2027-01-17', '17 Jan'],
-  ['2027-01-17', '2027-01-19', '17–\u206019 Jan'],
-  ['2027-01-30', '2027-02-02', '30 Jan – 2 Feb'],
-  ['2026-12-30', '2027-01-05', '30 Dec 2026 – 5 Jan 2027'],
+  ['2027-01-17', '2027-01-17', '17\u00a0Jan'],
+  ['2027-01-17', '2027-01-19', '17–\u206019\u00a0Jan'],
+  ['2027-01-30', '2027-02-02', '30\u00a0Jan – 2\u00a0Feb'],
+  ['2026-12-30', '2027-01-05', '30\u00a0Dec 2026 – 5\u00a0Jan 2027'],
 ])('%s to %s reads %s', (from, to, words) => {
   expect(en.dateRange(from, to)).toBe(words);
 });
@@ -84,7 +88,7 @@ test('durations are hours and minutes', () => {
 });
 
 test('an age is in its largest whole unit, and never in the future', () => {
-  const ages = [-MINUTE, 59_000, 18 * MINUTE, HOUR, 2.9 * DAY];
+  const ages = [-MINUTE, 59_000, 18 * MINUTE, HOUR, 2 * DAY];
   expect(ages.map(ms => en.age(NOW - ms, NOW))).toEqual([
     'just now',
     'just now',
@@ -94,15 +98,21 @@ test('an age is in its largest whole unit, and never in the future', () => {
   ]);
 });
 
+test('everything from one date is the same number of days old', () => {
+  const now = Date.parse('2027-03-18T15:24+03:00');
+  expect(en.age('2027-03-16T09:40+03:00', now)).toBe('2 days ago');
+  expect(en.age('2027-03-16T18:00+03:00', now)).toBe('2 days ago');
+});
+
 test('a time from another day says which day', () => {
   expect(en.recentTime(NOW - HOUR, NOW)).toBe('14:00');
   expect(en.recentTime(NOW - 16 * HOUR, NOW)).toBe('23:00 yesterday');
   expect(
     [en, ar, ckb].map(format => format.recentTime(NOW - 2 * DAY, NOW)),
   ).toEqual([
-    '15:00 on 5 Jan',
-    '15:00 يوم 5 كانون الثاني',
-    '15:00ی 5ی کانوونی دووەم',
+    '15:00 on 5\u00a0Jan',
+    '15:00 يوم 5\u00a0كانون الثاني',
+    '15:00ی 5ی\u00a0کانوونی دووەم',
   ]);
 });
 

@@ -1,5 +1,11 @@
 import type { Language, LocalName } from '@lerem/core/api/fields';
-import { addDays, monthOf, weekdayOf, yearOf } from '@lerem/core/time/dates';
+import {
+  addDays,
+  daysBetween,
+  monthOf,
+  weekdayOf,
+  yearOf,
+} from '@lerem/core/time/dates';
 import { DAY, HOUR, MINUTE, toMs, type Instant } from '@lerem/core/time/units';
 import { dateInZone, timeInZone } from '@lerem/core/time/zones';
 import { isolate, joinInOrder } from './bidi';
@@ -125,9 +131,10 @@ export function createFormat(language: Language, timezone: string) {
       if (ms < HOUR) {
         return t('format.minutesAgo', { count: Math.floor(ms / MINUTE) });
       }
-      return ms < DAY
+      const days = daysBetween(dateOf(instant), dateOf(now));
+      return ms < DAY || days === 0
         ? t('format.hoursAgo', { count: Math.floor(ms / HOUR) })
-        : t('format.daysAgo', { count: Math.floor(ms / DAY) });
+        : t('format.daysAgo', { count: days });
     },
 
     /** 400 m or 1.2 km */

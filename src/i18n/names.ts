@@ -14,6 +14,11 @@ export function initialsOf(name: string): string {
     : (first + (others.at(-1) ?? '')).toUpperCase();
 }
 
+/** Too long for its line, an address breaks before the @ and not inside a word. */
+export function wrappableAddress(email: string): string {
+  return email.replace('@', '\u200b@');
+}
+
 function wordsOf(name: string): string[] {
   return name.trim().split(/\s+/);
 }

@@ -45,7 +45,7 @@ journey('takes two approved days off the balance', async ({ company }) => {
   await sendRequest(me);
   const [mine, theirs] = [await company.open(me), await company.open(manager)];
   await mine.tap('Leave');
-  await mine.see(/^20$/, '2 days pending');
+  await mine.see(/^20$/, '2 of them pending');
 
   await theirs.tap('Team, 3 to approve');
   await theirs.tap('Approvals');
@@ -76,5 +76,21 @@ journey(
 
     await phone.see('already been decided or cancelled', /^Cancelled$/);
     await phone.seeNo('Approve');
+  },
+);
+
+journey(
+  'shows a title that the form filled in, in the manager’s language',
+  async ({ company }) => {
+    const { me, manager } = await hireTeam(company);
+    await sendRequest(me, {
+      type: 'face_reenroll',
+      title: 'إعادة تسجيل الوجه',
+    });
+    const phone = await company.open(manager);
+
+    await openApprovals(phone);
+
+    await phone.see(/^Face re-enrollment$/);
   },
 );

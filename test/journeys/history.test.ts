@@ -93,7 +93,7 @@ journey(
     await phone.tap('Your clock-in was rejected');
     await phone.see(
       'Not counted',
-      'Made offline, arrived 7 Mar, 11:30',
+      'Made offline, synced 7 Mar, 11:30',
       'Correct this punch',
     );
   },

@@ -41,7 +41,7 @@ journey(
     await pickDates(phone, '2027-03-15');
     await phone.see('Would remain in 2027', '0 days');
     await phone.tap('Send request');
-    await phone.see('Annual, 3 days', '15–17 Mar', '3 days pending');
+    await phone.see('Annual, 3 days', '15–17 Mar', '3 of them pending');
   },
 );
 

@@ -52,7 +52,7 @@ journey(
 
     await phone.set({ network: 'airplane' });
     await phone.tap('February 2027');
-    await phone.see('This needs a connection', 'Tap to download');
+    await phone.see('This needs a connection', 'Connect to download');
 
     await pool.query(
       'insert into private.payslip_files values ($1, $2)',

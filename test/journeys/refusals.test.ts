@@ -49,7 +49,7 @@ journey(
     await phone.tap('Clock in');
     await phone.tap('Ask my manager to add this punch');
     await phone.tap('Send for approval');
-    await phone.see('In at 08:00', 'Awaiting approval');
+    await phone.see('In at 08:00', /On shift0.h.00.mAwaiting approval/);
     await phone.set({ network: 'online' });
     await expect
       .poll(() => storedPunches(company))

@@ -9,16 +9,21 @@ import { Button } from '../buttons/Button';
 import { Message } from './Message';
 import { Skeleton } from './Skeleton';
 
+interface Props {
+  remote: Remote<unknown>;
+  offlineHelp?: string;
+}
+
 /** Stands in for data that the phone does not have: loading, offline or failed. */
-export function Unloaded({ remote }: { remote: Remote<unknown> }) {
-  return remote.offline || remote.failure ? (
-    <Unavailable remote={remote} />
+export function Unloaded(props: Props) {
+  return props.remote.offline || props.remote.failure ? (
+    <Unavailable {...props} />
   ) : (
     <Skeleton />
   );
 }
 
-function Unavailable({ remote }: { remote: Remote<unknown> }) {
+function Unavailable({ remote, offlineHelp }: Props) {
   const { t } = useTranslation();
   const failure = remote.offline ? null : remote.failure;
   const title = t(failure ? 'common.loadFailed' : 'common.offline');
@@ -28,7 +33,11 @@ function Unavailable({ remote }: { remote: Remote<unknown> }) {
       icon={failure ? TriangleAlert : CloudOff}
       tone={failure ? 'bad' : 'muted'}
       title={title}
-      body={failure ? failureMessage(failure) : t('common.offlineHelp')}
+      body={
+        failure
+          ? failureMessage(failure)
+          : (offlineHelp ?? t('common.offlineHelp'))
+      }
     >
       <Button
         variant="outline"

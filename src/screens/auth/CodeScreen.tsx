@@ -12,6 +12,7 @@ import { useBusy } from '../../hooks/useBusy';
 import { useSession } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
 import { failureMessage } from '../../i18n/messages';
+import { wrappableAddress } from '../../i18n/names';
 import type { ScreenProps } from '../../types/navigation';
 import { CodeBoxes } from './CodeBoxes';
 import { Entrance } from './Entrance';
@@ -55,7 +56,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
 
             style={styles.email}
           >
-            {email}
+            {wrappableAddress(email)}
           </Text>
           <TextButton
             label={t('signIn.changeEmail')}

@@ -8,6 +8,7 @@ import { useRightToLeft } from '../../hooks/useRightToLeft';
 import { useSession } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
 import { isolate } from '../../i18n/bidi';
+import { wrappableAddress } from '../../i18n/names';
 import { Entrance } from './Entrance';
 
 export function NoProfileScreen() {
@@ -17,7 +18,7 @@ export function NoProfileScreen() {
   const rightToLeft = useRightToLeft();
   const [stillMissing, setStillMissing] = useState(false);
   const email = isolate(
-    session.status === 'no_profile' ? session.email : '',
+    session.status === 'no_profile' ? wrappableAddress(session.email) : '',
     rightToLeft,
   );
 

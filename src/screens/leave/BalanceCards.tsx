@@ -80,7 +80,7 @@ function BalanceCard({ balance }: { balance: Balance }) {
         </View>
         <Text variant="caption" tone="muted">
           {pendingDays > 0
-            ? t('leave.pendingDays', { days: format.days(pendingDays) })
+            ? t('leave.pendingDays', { number: format.number(pendingDays) })
             : t('leave.nonePending')}
         </Text>
       </View>

@@ -8,6 +8,7 @@ import { Card } from '../../components/cards/Card';
 import { Icon } from '../../components/icons/Icon';
 import { Text } from '../../components/text/Text';
 import { useFormat } from '../../hooks/useFormat';
+import { useOnline } from '../../hooks/useOnline';
 import { useTheme } from '../../hooks/useTheme';
 import { GAP } from '../../themes/metrics';
 
@@ -22,6 +23,7 @@ export function PayslipCard({ payslip, saved, opening, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
+  const howToGet = useOnline() ? 'payslips.notSaved' : 'payslips.connect';
   const { periodMonth, netPay, currency } = payslip;
   const amount = format.isolate(formatAmount(netPay, currency));
   const unit = currency === 'IQD' ? t('payslips.dinar') : currency;
@@ -35,7 +37,7 @@ export function PayslipCard({ payslip, saved, opening, onPress }: Props) {
           maxFontSizeMultiplier={1.5}
         >{`${amount} ${unit}`}</Text>
         <Text variant="caption" tone="muted">
-          {t(saved ? 'payslips.saved' : 'payslips.notSaved')}
+          {t(saved ? 'payslips.saved' : howToGet)}
         </Text>
       </View>
       <View style={[styles.disc, { backgroundColor: colors.background }]}>

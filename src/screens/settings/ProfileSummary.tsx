@@ -5,6 +5,7 @@ import { Text } from '../../components/text/Text';
 import { useLargeText } from '../../components/text/useLargeText';
 import { useFormat } from '../../hooks/useFormat';
 import { useProfile } from '../../hooks/useProfile';
+import { wrappableAddress } from '../../i18n/names';
 
 export function ProfileSummary() {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function ProfileSummary() {
       <View style={styles.words}>
         <Text variant="title">{format.isolate(name)}</Text>
         <Text variant="small" tone="muted">
-          {format.isolate(email)}
+          {format.isolate(wrappableAddress(email))}
         </Text>
         {managerName ? (
           <Text variant="small" tone="muted">

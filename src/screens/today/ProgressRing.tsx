@@ -7,7 +7,7 @@ import { useDayProgress } from '../../hooks/useDayProgress';
 import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
 import type { TodayView } from '../../types/attendance';
-import { toneOf } from './status-look';
+import { awaitsApproval, toneOf } from './status-look';
 
 const SIZE = 180;
 const STROKE = 11;
@@ -43,6 +43,16 @@ export function ProgressRing({ today }: { today: TodayView }) {
   const { state } = today.status;
   const tone = toneOf(today);
   const share = worked / Math.max(worked, due, 1);
+
+  function caption(): string {
+    if (awaitsApproval(today)) {
+      return t('today.segment.awaiting_approval');
+    }
+    return due > 0
+      ? t('today.of', { duration: format.shortDuration(due) })
+      : t(today.overdue ? 'today.segment.unfinished' : 'today.worked');
+  }
+
   return (
     <View
       accessible
@@ -84,9 +94,7 @@ export function ProgressRing({ today }: { today: TodayView }) {
         {format.duration(worked)}
       </Text>
       <Text variant="small" tone="muted" maxFontSizeMultiplier={MAX_SCALE}>
-        {due > 0
-          ? t('today.of', { duration: format.shortDuration(due) })
-          : t(today.overdue ? 'today.segment.unfinished' : 'today.worked')}
+        {caption()}
       </Text>
     </View>
   );

@@ -10,6 +10,7 @@ import type { Punch } from '@lerem/core/attendance/model';
 import { Button } from '../../components/buttons/Button';
 import { TextButton } from '../../components/buttons/TextButton';
 import { Emblem } from '../../components/icons/Emblem';
+import { useIconSize } from '../../components/icons/Icon';
 import { Row } from '../../components/rows/Row';
 import { Sheet } from '../../components/sheets/Sheet';
 import { Text } from '../../components/text/Text';
@@ -30,6 +31,7 @@ export function SyncSheet({ onClose }: { onClose(): void }) {
   const sync = useSync();
   const summary = summaryOf(sync);
   const title = t(`sync.${summary}.title`);
+  const paddingStart = CARD_PADDING + useIconSize(20) + 12;
   useAnnouncement(title);
 
   function correct({ id, date }: Punch) {
@@ -67,12 +69,14 @@ export function SyncSheet({ onClose }: { onClose(): void }) {
               detail={whyRefused(reason)}
               detailTone="bad"
             />
-            <View style={styles.remedies}>
+            <View style={[styles.remedies, { paddingStart }]}>
               <TextButton
+                inline
                 label={t('today.correct')}
                 onPress={() => correct(punch)}
               />
               <TextButton
+                inline
                 tone="muted"
                 label={t('sync.dismiss')}
                 onPress={() => sync.dismiss(punch.id)}
@@ -132,8 +136,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 24,
-    marginTop: -12,
-    paddingStart: 46,
+    rowGap: 17,
+    marginTop: -6,
+    paddingBottom: 11,
     paddingEnd: CARD_PADDING,
   },
 });

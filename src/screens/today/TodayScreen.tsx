@@ -1,5 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LastUpdated } from '../../components/feedback/LastUpdated';
+import { isStale, LastUpdated } from '../../components/feedback/LastUpdated';
 import { Unloaded } from '../../components/feedback/Unloaded';
 import { Page } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
@@ -18,6 +19,7 @@ import { SyncBadge } from './SyncBadge';
 import { Tiles } from './Tiles';
 
 export function TodayScreen() {
+  const { t } = useTranslation();
   const remote = useToday();
   const today = remote.data;
   return (
@@ -36,6 +38,7 @@ export function TodayScreen() {
             <ProgressRing today={today} />
             <SharingLine />
             <PunchActions today={today} />
+            {isStale(remote) && <LastUpdated remote={remote} />}
             {!today.overdue && <SharingRemedy />}
             <PlanCard calendar={today.calendar} />
             {today.days.map(day => (
@@ -47,13 +50,13 @@ export function TodayScreen() {
             ))}
           </>
         ) : (
-          <Unloaded remote={remote} />
+          <Unloaded remote={remote} offlineHelp={t('today.firstConnection')} />
         )}
         <Tiles />
         {today && (
           <View style={styles.foot}>
             {today.status.state !== 'off' && <ForgotLink />}
-            <LastUpdated remote={remote} />
+            {!isStale(remote) && <LastUpdated remote={remote} />}
           </View>
         )}
       </Page>

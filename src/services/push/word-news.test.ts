@@ -16,12 +16,12 @@ const request = {
 const CASES: [string, string, News][] = [
   [
     'Your leave was approved',
-    'Annual, 17–\u206019 Mar',
+    'Annual, 17–\u206019\u00a0Mar',
     { kind: 'leave_decided', status: 'approved', leave },
   ],
   [
     'Your request was rejected',
-    'Attendance correction for 4 Mar',
+    'Attendance correction for 4\u00a0Mar',
     { kind: 'request_decided', status: 'rejected', request },
   ],
   [
@@ -31,7 +31,7 @@ const CASES: [string, string, News][] = [
   ],
   [
     '\u2068شیلان\u2069 asked for leave',
-    'Annual, 17–\u206019 Mar',
+    'Annual, 17–\u206019\u00a0Mar',
     {
       kind: 'new_request_to_approve',
       employeeName: 'شیلان',
@@ -41,7 +41,7 @@ const CASES: [string, string, News][] = [
   ],
   [
     'Your clock-in was rejected',
-    '5 Mar, 01:30. It was made outside your site. You can ask for a correction.',
+    '5\u00a0Mar, 01:30. It was made outside your site. You can ask for a correction.',
     {
       kind: 'punch_rejected',
       punchKind: 'in',

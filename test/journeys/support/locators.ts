@@ -2,7 +2,7 @@ import type { Locator, Page } from 'playwright-core';
 
 export type Words = string | RegExp;
 
-const INVISIBLE_MARKS = '[\\u200e\\u200f\\u2060\\u2066-\\u2069]*';
+const INVISIBLE_MARKS = '[\\u200b\\u200e\\u200f\\u2060\\u2066-\\u2069]*';
 const TAB_BEHIND = '[aria-hidden=true][style*="z-index: -1"]';
 const CONTROL_ROLES = [
   'button',
