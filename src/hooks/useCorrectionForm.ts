@@ -42,8 +42,12 @@ export function useCorrectionForm({
   const { t } = useTranslation();
   const toast = useToast();
   const sync = useSync();
+  const { serverClock } = useAccount();
   // A phone whose clock is wrong is sent here to ask for its punch.
-  const now = useNow(MINUTE) - useAccount().serverClock.errorMs();
+  const now = Math.max(
+    useNow(MINUTE) - serverClock.errorMs(),
+    serverClock.latest()?.serverTime ?? 0,
+  );
   const [initial] = useState(suggestion);
   const [draft, setDraft] = useState(initial);
   const { control, formState, handleSubmit } = useForm({

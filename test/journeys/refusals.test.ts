@@ -128,6 +128,7 @@ journey.for([-10, 10, 24 * 60])(
     });
     await phone.tap('Clock in');
     await phone.see('Your phone’s clock is wrong');
+    await company.advance(6 * MINUTE);
     await phone.tap('Ask my manager to add this punch');
     await phone.tap('Send for approval');
     await phone.see('Request sent');

@@ -37,7 +37,11 @@ export function RefusalSheet({ kind, refusal, canPropose, onRetry }: Props) {
   const { serverClock } = useAccount();
   const today = useTodayDate();
   const workDate = useToday().data?.workDate ?? today;
-  const [refusedAt] = useState(() => clock.now());
+  const [refusedAt] = useState(
+    () =>
+      clock.now() -
+      (refusal.reason === 'clock_wrong' ? serverClock.errorMs() : 0),
+  );
   const [draft, setDraft] = useState<ProposalDraft | null>(null);
   const guard = useNoteGuard(() => setDraft(null));
   const { icon, settings } = REFUSAL_LOOKS[refusal.reason];
@@ -50,14 +54,10 @@ export function RefusalSheet({ kind, refusal, canPropose, onRetry }: Props) {
       const refusedPunchId = 'punchId' in refusal ? refusal.punchId : undefined;
       return setDraft({ kind, at: refusedAt, refusedPunchId });
     }
-    const at =
-      refusal.reason === 'clock_wrong'
-        ? clock.now() - serverClock.errorMs()
-        : refusedAt;
-    const date = format.dateOf(at);
+    const date = format.dateOf(refusedAt);
     navigation.replace('Correction', {
       date: date === today ? workDate : date,
-      add: { kind, time: toIso(at) },
+      add: { kind, time: toIso(refusedAt) },
     });
   }
 
