@@ -56,6 +56,8 @@ export function TeamPins({ pins, region, size, onPress }: Props) {
         {label && (
           <>
             <Polyline
+              // Android redraws a line where it first was, on each return to the map.
+              key={JSON.stringify([place, toPlace(label), pin.color])}
               coordinates={[place, toPlace({ x, y: label.y })]}
               strokeColor={pin.color}
             />

@@ -23,9 +23,7 @@ export function Timeline({ request }: { request: Decidable }) {
   const { status, deciderName, createdAt, decidedAt, comment } = request;
   const name = deciderName ? format.isolate(deciderName) : t('timeline.hr');
   const waitsForReader =
-    status === 'pending' &&
-    request.employeeId !== profile.id &&
-    deciderName !== null;
+    status === 'pending' && request.employeeId !== profile.id;
 
   return (
     <Card>
@@ -41,7 +39,7 @@ export function Timeline({ request }: { request: Decidable }) {
           {...STATUS_LOOK[status]}
           title={
             waitsForReader
-              ? t('timeline.yours')
+              ? t(deciderName ? 'timeline.yours' : 'errors.correction_with_hr')
               : t(`timeline.${status}`, { name })
           }
           time={decidedAt}

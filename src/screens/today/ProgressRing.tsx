@@ -45,7 +45,7 @@ export function ProgressRing({ today }: { today: TodayView }) {
   const share = worked / Math.max(worked, due, 1);
 
   function caption(): string {
-    if (awaitsApproval(today)) {
+    if (awaitsApproval(today) && worked === 0) {
       return t('today.segment.awaiting_approval');
     }
     return due > 0
